@@ -1,0 +1,52 @@
+const pathAliases = {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+const untranspiledPackages = [
+    '@?react-native',
+    '@?expo',
+    '@gorhom',
+    '@shopify/flash-list',
+    'standard-navigation',
+    'd3-',
+    'internmap',
+];
+
+const commonOptions = {
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    moduleNameMapper: pathAliases,
+    transformIgnorePatterns: [
+        `/node_modules/(?!${untranspiledPackages.join('|')})`,
+        '/node_modules/@react-native/babel-preset/',
+    ],
+};
+
+function createPlatformProject(platform) {
+    return {
+        ...commonOptions,
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
+        setupFilesAfterEnv: ['<rootDir>/test/support/native-mocks.ts'],
+        moduleNameMapper: {
+            ...pathAliases,
+            '^lucide-react-native/icons/(.*)$':
+                '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+        },
+    };
+}
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        {
+            ...commonOptions,
+            displayName: 'unit',
+            testMatch: ['**/*.test.ts', '!**/*.native.test.ts', '!**/test/contract/**'],
+        },
+        createPlatformProject('ios'),
+        createPlatformProject('android'),
+    ],
+};

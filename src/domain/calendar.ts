@@ -1,0 +1,30 @@
+import dayjs, { type ConfigType } from 'dayjs';
+
+/** A calendar day in the phone's time zone, as `YYYY-MM-DD`. These compare as strings. */
+export type LocalDate = string;
+
+export const DAYS_PER_WEEK = 7;
+
+export function getLocalDate(time: ConfigType): LocalDate {
+    return dayjs(time).format('YYYY-MM-DD');
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+    return getLocalDate(dayjs(date).add(dayCount, 'day'));
+}
+
+export function countDaysBetween(earlierDate: LocalDate, laterDate: LocalDate): number {
+    return dayjs(laterDate).diff(earlierDate, 'day');
+}
+
+/** Returns the Monday of the week that contains `time`. */
+export function getWeekStart(time: ConfigType): LocalDate {
+    const day = dayjs(time);
+    const daysSinceMonday = (day.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+    return getLocalDate(day.subtract(daysSinceMonday, 'day'));
+}
+
+/** Returns the first instant of `date` in UTC, which compares as a string with `startedAt`. */
+export function getStartTimestamp(date: LocalDate): string {
+    return dayjs(date).toISOString();
+}
