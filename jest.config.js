@@ -46,6 +46,7 @@ module.exports = {
             displayName: 'unit',
             testMatch: ['**/*.test.ts', '!**/*.native.test.ts', '!**/test/contract/**'],
         },
+        { ...commonOptions, displayName: 'contract', testMatch: ['**/test/contract/*.test.ts'] },
         createPlatformProject('ios'),
         createPlatformProject('android'),
     ],

@@ -1,0 +1,65 @@
+import type { ComponentType } from 'react';
+
+import type { ApiClient } from '@/api/api-client';
+import type { LocalDate, Units } from '@/domain';
+
+import type { BallTransport } from './ball/ball-transport';
+import type { CrashReporter } from './crash-reporter';
+import type { DeviceEvents } from './device-events';
+
+/** The part of MMKV that the app uses. */
+export interface KeyValueStore {
+    getString(key: string): string | undefined;
+    getAllKeys(): string[];
+    set(key: string, value: string): void;
+    remove(key: string): void;
+    clearAll(): void;
+}
+
+export interface TokenStore {
+    readToken(): Promise<string | null>;
+    writeToken(token: string): Promise<void>;
+    deleteToken(): Promise<void>;
+}
+
+export interface Sharing {
+    copyText(text: string): void;
+    shareText(text: string): Promise<void>;
+    shareCsvFile(fileName: string, csv: string): Promise<void>;
+}
+
+export type HapticKind = 'impact' | 'success' | 'warning';
+
+export interface HandsFree {
+    playHaptic(kind: HapticKind): void;
+    /** Interrupts a sentence that is still being spoken. */
+    speakText(text: string): void;
+    stopSpeaking(): void;
+    /** Returns a function that lets the screen sleep again. */
+    keepScreenAwake(): () => void;
+}
+
+export interface DatePickerProps {
+    date: LocalDate;
+    minDate?: LocalDate;
+    maxDate?: LocalDate;
+    onSelect(date: LocalDate): void;
+    onCancel(): void;
+}
+
+/** What differs between a phone, development and a test. Each entry point builds one. */
+export interface Services {
+    ballTransport: BallTransport;
+    crashReporter: CrashReporter;
+    deviceEvents: DeviceEvents;
+    handsFree: HandsFree;
+    sharing: Sharing;
+    tokenStore: TokenStore;
+    /** Open for as long as it is mounted. */
+    DatePicker: ComponentType<DatePickerProps>;
+    createApiClient(token: string | null): ApiClient;
+    createUuid(): string;
+    getRegionUnits(): Units;
+    openKeyValueStore(storeId: string): KeyValueStore;
+    openSystemSettings(): void;
+}
