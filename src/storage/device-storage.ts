@@ -1,0 +1,25 @@
+import { userSchema } from '@/api/record-schemas';
+import type { User } from '@/domain';
+import { reportFailure } from '@/services/crash-reporter';
+import type { Services } from '@/services/services';
+
+import { JsonStore } from './json-store';
+import { type Appearance, appearanceSchema } from './local-records';
+import { StoredValue } from './stored-value';
+
+/** What the phone stores outside any user's store. */
+export interface DeviceStorage {
+    /** The owner of the stored token, as of sign-in. */
+    signedInUser: StoredValue<User | null>;
+    appearance: StoredValue<Appearance>;
+}
+
+export function openDeviceStorage(services: Services): DeviceStorage {
+    const store = new JsonStore(services.openKeyValueStore('device'), (error) =>
+        reportFailure(services.crashReporter, 'storage', error),
+    );
+    return {
+        signedInUser: new StoredValue(store, 'signedInUser', userSchema.nullable(), null),
+        appearance: new StoredValue(store, 'appearance', appearanceSchema, 'system'),
+    };
+}

@@ -1,0 +1,23 @@
+import type { Services } from '@/services/services';
+import { openDeviceStorage } from '@/storage/device-storage';
+import type { Appearance } from '@/storage/local-records';
+import type { StoredValue } from '@/storage/stored-value';
+
+import { Auth } from './auth';
+import { BallScanner } from './ball-scanner';
+
+/** The state that lasts for a whole launch, whoever is signed in. */
+export interface AppStores {
+    auth: Auth;
+    appearance: StoredValue<Appearance>;
+    ballScanner: BallScanner;
+}
+
+export function createAppStores(services: Services): AppStores {
+    const { signedInUser, appearance } = openDeviceStorage(services);
+    return {
+        auth: new Auth(services, signedInUser),
+        appearance,
+        ballScanner: new BallScanner(services),
+    };
+}

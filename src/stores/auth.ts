@@ -1,0 +1,112 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { AuthResponse, LoginRequest, SignUpRequest } from '@/api/api-client';
+import type { User } from '@/domain';
+import { reportFailure } from '@/services/crash-reporter';
+import type { Services } from '@/services/services';
+import type { StoredValue } from '@/storage/stored-value';
+import { removeServerCopies } from '@/storage/user-storage';
+
+import { type Account, openAccount } from './account';
+
+interface AuthState {
+    /** True until the stored sign-in has been read at launch. */
+    isRestoring: boolean;
+    account: Account | null;
+    /** How the previous sign-in of this launch ended. */
+    lastSignOut: { email: string; reason: 'requested' | 'unauthorized' } | null;
+}
+
+/** Opens an `Account` at sign-in and disposes of it at sign-out. */
+export class Auth {
+    readonly store = createStore<AuthState>(() => ({
+        isRestoring: true,
+        account: null,
+        lastSignOut: null,
+    }));
+
+    constructor(
+        private readonly services: Services,
+        private readonly signedInUser: StoredValue<User | null>,
+    ) {}
+
+    /** Needs no connection. */
+    async restoreSignIn(): Promise<void> {
+        const user = this.signedInUser.getValue();
+        if (user) {
+            const token = await this.services.tokenStore.readToken().catch(this.reportTokenFailure);
+            if (token) this.activateAccount({ token, user });
+        } else {
+            // iOS keeps the token after an uninstall.
+            await this.deleteToken();
+        }
+        this.store.setState({ isRestoring: false });
+    }
+
+    async signUp(request: Omit<SignUpRequest, 'units'>): Promise<void> {
+        const units = this.services.getRegionUnits();
+        const response = await this.services.createApiClient(null).signUp({ ...request, units });
+        const { storage } = await this.storeSignIn(response);
+        storage.downloadState.setValue({ cursor: null, isComplete: true });
+    }
+
+    async signIn(request: LoginRequest): Promise<void> {
+        await this.storeSignIn(await this.services.createApiClient(null).logIn(request));
+    }
+
+    /** Works offline. The queue, the active session and the ball stay for the next sign-in. */
+    async signOut(account: Account): Promise<void> {
+        const { email } = account.storage.user.getValue();
+        // Offline, the token stays valid on the server until it expires, but nothing holds it.
+        account.api.logOut().catch(() => undefined);
+        this.closeAccount(account, { email, reason: 'requested' });
+        removeServerCopies(account.storage);
+        await this.deleteToken();
+    }
+
+    async deleteAccount(account: Account): Promise<void> {
+        await account.api.deleteUser();
+        this.closeAccount(account, null);
+        account.storage.removeAllData();
+        await this.deleteToken();
+    }
+
+    dispose(): void {
+        this.store.getState().account?.dispose();
+    }
+
+    /** The user is stored after the token, so that a stored user never has another's token. */
+    private async storeSignIn(response: AuthResponse): Promise<Account> {
+        this.signedInUser.resetValue();
+        await this.services.tokenStore.writeToken(response.token);
+        this.signedInUser.setValue(response.user);
+        return this.activateAccount(response);
+    }
+
+    private activateAccount(response: AuthResponse): Account {
+        this.dispose();
+        this.services.crashReporter.setUserId(response.user.id);
+        const account = openAccount(this.services, response, () => {
+            account.storage.downloadState.resetValue();
+            this.closeAccount(account, { email: response.user.email, reason: 'unauthorized' });
+            void this.deleteToken();
+        });
+        this.store.setState({ account, lastSignOut: null });
+        return account;
+    }
+
+    private closeAccount(account: Account, lastSignOut: AuthState['lastSignOut']): void {
+        account.dispose();
+        this.signedInUser.resetValue();
+        this.services.crashReporter.setUserId(null);
+        this.store.setState({ account: null, lastSignOut });
+    }
+
+    private deleteToken(): Promise<void> {
+        return this.services.tokenStore.deleteToken().catch(this.reportTokenFailure);
+    }
+
+    private readonly reportTokenFailure = (error: unknown): void => {
+        reportFailure(this.services.crashReporter, 'tokenStore', error);
+    };
+}

@@ -1,0 +1,31 @@
+import type { SyncContext } from './sync-context';
+
+export async function downloadProfileAndPlans({
+    api,
+    storage,
+    signal,
+}: SyncContext): Promise<void> {
+    if (signal.aborted) return;
+    const [user, plans] = await Promise.all([api.getUser(), api.listPlans()]);
+    if (signal.aborted) return;
+
+    storage.user.setValue(user);
+    storage.plans.setValue(plans);
+}
+
+export async function downloadSessionChanges({ api, storage, signal }: SyncContext): Promise<void> {
+    while (!signal.aborted) {
+        const { cursor, isComplete } = storage.downloadState.getValue();
+        const page = await api.getSessionChanges(cursor);
+        if (signal.aborted) return;
+
+        storage.syncedSessions.putSessions(page.sessions);
+        storage.syncedSessions.removeSessions(page.deletedSessionIds);
+        // The cursor is stored last. If the app is killed before that, the page is fetched again.
+        storage.downloadState.setValue({
+            cursor: page.nextCursor,
+            isComplete: isComplete || !page.hasMore,
+        });
+        if (!page.hasMore) return;
+    }
+}

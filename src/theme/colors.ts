@@ -1,0 +1,50 @@
+const commonColors = {
+    accent: '#5ee27a',
+    onAccent: '#06130a',
+    accentRaised: '#55cc6e',
+    danger: '#dc2626',
+    white: '#ffffff',
+    black: '#000000',
+    transparent: 'transparent',
+    ballDimple: '#e2e4e2',
+    plotBackground: '#0f3d21',
+    plotLabel: '#c6ebd0',
+};
+
+export const darkColors = {
+    ...commonColors,
+    background: '#0a0b0a',
+    tabBar: '#111311',
+    tabBarBorder: '#111311',
+    surface: '#171917',
+    surfaceRaised: '#262926',
+    border: '#343834',
+    textPrimary: '#ffffff',
+    textSecondary: '#a1a6a1',
+    accentText: '#5ee27a',
+    accentSurface: '#122a18',
+    warning: '#fbbf24',
+    warningSurface: '#2e2309',
+    error: '#f87171',
+    errorSurface: '#301414',
+};
+
+export const lightColors: typeof darkColors = {
+    ...commonColors,
+    background: '#ffffff',
+    tabBar: '#ffffff',
+    tabBarBorder: '#e4e8e4',
+    surface: '#f3f5f3',
+    surfaceRaised: '#e4e8e4',
+    border: '#d0d5d0',
+    textPrimary: '#0a0b0a',
+    textSecondary: '#565c56',
+    accentText: '#137333',
+    accentSurface: '#dff9e4',
+    warning: '#92400e',
+    warningSurface: '#fef3c7',
+    error: '#b91c1c',
+    errorSurface: '#fee2e2',
+};
+
+export type ColorName = keyof typeof darkColors;
