@@ -1,4 +1,9 @@
+from collections.abc import Sequence
 from enum import StrEnum, auto
+
+from pydantic_core import ErrorDetails
+
+MAX_DESCRIBED_ERROR_COUNT = 5
 
 
 class ErrorCode(StrEnum):
@@ -31,3 +36,16 @@ class ApiError(Exception):
         super().__init__(message)
         self.code = code
         self.message = message
+
+
+class NotFoundError(ApiError):
+    def __init__(self, record_type: str, record_id: str) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"{record_type} {record_id} not found")
+
+
+def describe_validation_errors(errors: Sequence[ErrorDetails]) -> str:
+    """Name each invalid field and its rule. The value is omitted: it may be a password."""
+    return "; ".join(
+        f"{'.'.join(map(str, error['loc']))}: {error['msg']}"
+        for error in errors[:MAX_DESCRIBED_ERROR_COUNT]
+    )

@@ -1,40 +1,55 @@
 from dataclasses import dataclass
 from typing import Annotated, Literal
 
-from pydantic import Field, StringConstraints
-from pydantic.json_schema import SkipJsonSchema
+from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
 
 from rollmark_api.balls.schemas import Ball
-from rollmark_api.errors import ErrorCode
+from rollmark_api.errors import ErrorCode, describe_validation_errors
 from rollmark_api.schemas import ApiModel
 from rollmark_api.sessions.schemas import SessionUpload
 
-EntryId = Annotated[str, StringConstraints(min_length=1, max_length=64)]
+
+class SyncEntryFields(ApiModel):
+    id: str = Field(min_length=1, max_length=64)
 
 
-class SessionSyncEntry(ApiModel):
-    id: EntryId
+class SessionSyncEntry(SyncEntryFields):
     entity: Literal["session"]
     payload: SessionUpload
 
 
-class BallSyncEntry(ApiModel):
-    id: EntryId
+class BallSyncEntry(SyncEntryFields):
     entity: Literal["ball"]
     payload: Ball
 
 
 @dataclass(frozen=True)
 class InvalidSyncEntry:
-    """What an entry that fails validation is parsed as, so that it does not fail its batch."""
+    id: str
+    error_message: str
 
-    id: EntryId
+
+def capture_invalid_entry(
+    raw_entry: object, validate_entry: ValidatorFunctionWrapHandler
+) -> object:
+    """Return an `InvalidSyncEntry` instead of raising, so that one entry cannot fail its batch.
+
+    An entry without a usable `id` still raises, because no result could refer to it.
+    """
+    try:
+        return validate_entry(raw_entry)
+    except ValidationError as error:
+        entry_id = SyncEntryFields.model_validate(raw_entry).id
+        return InvalidSyncEntry(entry_id, describe_validation_errors(error.errors()))
 
 
-ValidSyncEntry = Annotated[SessionSyncEntry | BallSyncEntry, Field(discriminator="entity")]
+# What a client may send, and what the same list holds after validation.
 SyncEntry = Annotated[
-    ValidSyncEntry | SkipJsonSchema[InvalidSyncEntry], Field(union_mode="left_to_right")
+    SessionSyncEntry | BallSyncEntry,
+    Field(discriminator="entity"),
+    WrapValidator(capture_invalid_entry),
 ]
+ParsedSyncEntry = SessionSyncEntry | BallSyncEntry | InvalidSyncEntry
 
 
 class SyncRequest(ApiModel):

@@ -1,0 +1,69 @@
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from rollmark_api.coaching import invites, service, students
+from rollmark_api.coaching.schemas import (
+    CoachLink,
+    CoachLinkList,
+    Invite,
+    RedeemRequest,
+    StudentList,
+)
+from rollmark_api.dependencies import CallerDep, DatabaseDep, LimitersDep, NowDep
+from rollmark_api.schemas import Timestamp
+
+router = APIRouter(tags=["coaching"])
+
+
+@router.post("/invites", status_code=HTTPStatus.CREATED)
+def create_invite_code(caller: CallerDep, database: DatabaseDep, now: NowDep) -> Invite:
+    """Coaches only. The code works once and expires after 7 days."""
+    with database.begin_write() as db_session:
+        return invites.create_invite_code(db_session, caller.user_id, now)
+
+
+@router.post("/invites/redeem", status_code=HTTPStatus.CREATED)
+def redeem_invite_code(
+    body: RedeemRequest,
+    caller: CallerDep,
+    database: DatabaseDep,
+    limiters: LimitersDep,
+    now: NowDep,
+) -> CoachLink:
+    """A refusal does not consume the code.
+
+    In order of precedence: 404 `invite_code_not_found`, 409 `invite_code_own`,
+    409 `invite_code_used`, 410 `invite_code_expired`, 409 `already_linked`.
+    """
+    with (
+        database.begin_write() as db_session,
+        limiters.redemption_failures.limit_attempt(caller.user_id),
+    ):
+        return invites.redeem_invite_code(db_session, caller.user_id, body.code, now)
+
+
+@router.get("/coach-links")
+def list_coach_links(caller: CallerDep, database: DatabaseDep) -> CoachLinkList:
+    """The caller's active link as a golfer: zero or one element."""
+    with database.begin_read() as db_session:
+        return CoachLinkList(links=service.list_coach_links(db_session, caller.user_id))
+
+
+@router.delete("/coach-links/{link_id}", status_code=HTTPStatus.NO_CONTENT)
+def end_coach_link(link_id: str, caller: CallerDep, database: DatabaseDep) -> None:
+    """Answers 404 unless the link is active and the caller is its coach or its golfer."""
+    with database.begin_write() as db_session:
+        service.end_coach_link(db_session, caller.user_id, link_id)
+
+
+@router.get("/students")
+def list_students(
+    week_start: Annotated[Timestamp, Query(alias="weekStart")],
+    caller: CallerDep,
+    database: DatabaseDep,
+) -> StudentList:
+    """Coaches only. The actively linked students, oldest link first."""
+    with database.begin_read() as db_session:
+        return StudentList(students=students.list_students(db_session, caller.user_id, week_start))

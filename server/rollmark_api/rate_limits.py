@@ -1,0 +1,33 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import limits
+from limits.storage import MemoryStorage
+from limits.strategies import MovingWindowRateLimiter
+
+from rollmark_api.errors import ApiError, ErrorCode
+
+
+class FailureLimiter:
+    """Counts failed attempts per key, in the memory of this process."""
+
+    def __init__(self, rate: str) -> None:
+        self._rate = limits.parse(rate)
+        self._limiter = MovingWindowRateLimiter(MemoryStorage())
+
+    @contextmanager
+    def limit_attempt(self, *key: str) -> Iterator[None]:
+        """Refuse the attempt if `key` is at the limit. An `ApiError` in the block is a failure."""
+        if not self._limiter.test(self._rate, *key):
+            raise ApiError(ErrorCode.TOO_MANY_ATTEMPTS, f"failure limit reached: {self._rate}")
+        try:
+            yield
+        except ApiError:
+            self._limiter.hit(self._rate, *key)
+            raise
+
+
+class FailureLimiters:
+    def __init__(self) -> None:
+        self.password_failures = FailureLimiter("10 per 15 minutes")
+        self.redemption_failures = FailureLimiter("10 per hour")

@@ -1,0 +1,36 @@
+import hashlib
+import secrets
+import unicodedata
+
+from argon2 import PasswordHasher
+from argon2.exceptions import VerifyMismatchError
+
+MAX_CONCURRENT_HASHES = 2
+ARGON2_MEMORY_KIB = 19 * 1024
+
+PASSWORD_HASHER = PasswordHasher(time_cost=2, memory_cost=ARGON2_MEMORY_KIB, parallelism=1)
+
+
+def normalize_password(password: str) -> str:
+    """Keyboards differ in whether they type an accented letter as one code point or two."""
+    return unicodedata.normalize("NFC", password)
+
+
+def hash_password(password: str) -> str:
+    return PASSWORD_HASHER.hash(normalize_password(password))
+
+
+def verify_password(password_hash: str, password: str) -> bool:
+    try:
+        return PASSWORD_HASHER.verify(password_hash, normalize_password(password))
+    except VerifyMismatchError:
+        return False
+
+
+def generate_token() -> str:
+    return secrets.token_urlsafe(32)
+
+
+def hash_token(token: str) -> str:
+    """A token has 256 random bits, so a fast hash without a salt is sufficient."""
+    return hashlib.sha256(token.encode()).hexdigest()

@@ -1,0 +1,81 @@
+import shutil
+from datetime import UTC, datetime
+
+import pytest
+from fastapi.testclient import TestClient
+
+from rollmark_api.config import Settings
+from rollmark_api.database import build_database_url
+from rollmark_api.main import create_app
+from tests.support.api import create_link, sign_up_user
+from tests.support.database import migrate_database
+
+
+class FakeClock:
+    def __init__(self):
+        self.current_time = datetime(2027, 1, 6, 12, tzinfo=UTC)
+
+    def get_time(self):
+        return self.current_time
+
+    def advance_time(self, duration):
+        self.current_time += duration
+
+
+@pytest.fixture(scope="session")
+def template_database_path(tmp_path_factory):
+    path = tmp_path_factory.mktemp("template") / "rollmark.sqlite3"
+    migrate_database(path)
+    return path
+
+
+@pytest.fixture
+def database_path(template_database_path, tmp_path):
+    return shutil.copyfile(template_database_path, tmp_path / "rollmark.sqlite3")
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def app(database_path, clock):
+    return create_app(Settings(database_url=build_database_url(database_path)), clock.get_time)
+
+
+@pytest.fixture
+def database(app):
+    return app.state.context.database
+
+
+@pytest.fixture
+def client(app):
+    """A client without a token."""
+    with TestClient(app) as anonymous_client:
+        yield anonymous_client
+
+
+@pytest.fixture
+def golfer_client(client):
+    return sign_up_user(client, email="golfer@example.com", displayName="Grace Golfer")
+
+
+@pytest.fixture
+def other_golfer_client(client):
+    return sign_up_user(client)
+
+
+@pytest.fixture
+def coach_client(client):
+    return sign_up_user(client, role="coach", displayName="Carlos Coach")
+
+
+@pytest.fixture
+def other_coach_client(client):
+    return sign_up_user(client, role="coach")
+
+
+@pytest.fixture
+def link(coach_client, golfer_client):
+    return create_link(coach_client, golfer_client)
