@@ -27,11 +27,13 @@ async function waitUntil(timeMs: number, signal: AbortSignal): Promise<void> {
     const delayMs = timeMs - performance.now();
     if (delayMs <= 0 || signal.aborted) return;
     await new Promise<void>((resolve) => {
-        const timer = setTimeout(resolve, delayMs);
-        signal.addEventListener('abort', () => {
+        const endWait = (): void => {
             clearTimeout(timer);
+            signal.removeEventListener('abort', endWait);
             resolve();
-        });
+        };
+        const timer = setTimeout(endWait, delayMs);
+        signal.addEventListener('abort', endWait);
     });
 }
 
