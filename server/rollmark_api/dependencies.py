@@ -1,8 +1,6 @@
 """FastAPI dependencies. Those that do no I/O are async, which keeps them off the thread pool."""
 
-import asyncio
 from collections.abc import AsyncIterator
-from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 
@@ -10,21 +8,13 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from rollmark_api.accounts.tokens import authenticate_token
-from rollmark_api.clock import Clock
+from rollmark_api.context import AppContext
 from rollmark_api.database import Database
 from rollmark_api.errors import ApiError, ErrorCode
 from rollmark_api.permissions import Caller
 from rollmark_api.rate_limits import FailureLimiters
 
 BEARER_SCHEME = HTTPBearer(auto_error=False)
-
-
-@dataclass(frozen=True)
-class AppContext:
-    database: Database
-    clock: Clock
-    limiters: FailureLimiters
-    hashing_semaphore: asyncio.Semaphore
 
 
 def get_context(request: Request) -> AppContext:

@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -10,17 +9,15 @@ from starlette.middleware.gzip import GZipMiddleware
 from rollmark_api.accounts.router import public_router as public_accounts_router
 from rollmark_api.accounts.router import router as accounts_router
 from rollmark_api.balls.router import router as balls_router
-from rollmark_api.clock import Clock, get_system_time
+from rollmark_api.clock import get_system_time
 from rollmark_api.coaching.router import router as coaching_router
 from rollmark_api.config import Settings
-from rollmark_api.database import Database
-from rollmark_api.dependencies import AppContext, authenticate_caller
+from rollmark_api.context import AppContext
+from rollmark_api.dependencies import authenticate_caller
 from rollmark_api.error_handlers import register_error_handlers
 from rollmark_api.health import router as health_router
 from rollmark_api.plans.router import router as plans_router
-from rollmark_api.rate_limits import FailureLimiters
 from rollmark_api.schemas import ErrorResponse
-from rollmark_api.security import MAX_CONCURRENT_HASHES
 from rollmark_api.sessions.router import router as sessions_router
 from rollmark_api.sync.router import router as sync_router
 
@@ -65,22 +62,19 @@ async def close_database_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
     app.state.context.database.close()
 
 
-def create_app(settings: Settings | None = None, clock: Clock = get_system_time) -> FastAPI:
-    settings = settings or Settings()
+def create_app() -> FastAPI:
+    settings = Settings()
     app = FastAPI(
         title="Rollmark API",
         version="1.0.0",
         lifespan=close_database_on_shutdown,
+        openapi_url=None,
+        redirect_slashes=False,
         # These two keep the names in the app's generated types short and stable.
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
     )
-    app.state.context = AppContext(
-        database=Database(settings.database_url),
-        clock=clock,
-        limiters=FailureLimiters(),
-        hashing_semaphore=asyncio.Semaphore(MAX_CONCURRENT_HASHES),
-    )
+    app.state.context = AppContext(settings.database_url, get_system_time)
     app.include_router(create_router())
     register_error_handlers(app)
     register_middleware(app, settings)

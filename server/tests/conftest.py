@@ -4,11 +4,12 @@ from datetime import UTC, datetime
 import pytest
 from fastapi.testclient import TestClient
 
-from rollmark_api.config import Settings
+from rollmark_api.context import AppContext
 from rollmark_api.database import build_database_url
 from rollmark_api.main import create_app
 from tests.support.api import create_link, sign_up_user
 from tests.support.database import migrate_database
+from tests.support.permission_scenario import PermissionScenario
 
 
 class FakeClock:
@@ -39,9 +40,16 @@ def clock():
     return FakeClock()
 
 
+@pytest.fixture(scope="session")
+def shared_app():
+    """Building the routes takes longer than most tests, so it is done once."""
+    return create_app()
+
+
 @pytest.fixture
-def app(database_path, clock):
-    return create_app(Settings(database_url=build_database_url(database_path)), clock.get_time)
+def app(shared_app, database_path, clock):
+    shared_app.state.context = AppContext(build_database_url(database_path), clock.get_time)
+    return shared_app
 
 
 @pytest.fixture
@@ -79,3 +87,8 @@ def other_coach_client(client):
 @pytest.fixture
 def link(coach_client, golfer_client):
     return create_link(coach_client, golfer_client)
+
+
+@pytest.fixture
+def scenario(client, database_path):
+    return PermissionScenario(client, database_path)

@@ -4,8 +4,10 @@ import os
 import re
 import subprocess
 import sys
+import threading
 import time
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
@@ -64,3 +66,20 @@ def run_server(database_path: Path) -> Iterator[ServerProcess]:
     finally:
         process.kill()
         process.wait()
+
+
+def send_concurrently(
+    client: httpx2.Client, requests: Sequence[httpx2.Request]
+) -> list[int | None]:
+    """Start all requests at once. Return each status, or None where no response arrived."""
+    start_barrier = threading.Barrier(len(requests))
+
+    def send_request(request: httpx2.Request) -> int | None:
+        start_barrier.wait()
+        try:
+            return client.send(request).status_code
+        except httpx2.TransportError:
+            return None
+
+    with ThreadPoolExecutor(max_workers=len(requests)) as executor:
+        return list(executor.map(send_request, requests))
