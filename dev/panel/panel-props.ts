@@ -1,0 +1,5 @@
+import type { Simulator } from '../simulator/simulator';
+
+export interface PanelProps {
+    simulator: Simulator;
+}
