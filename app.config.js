@@ -31,6 +31,7 @@ module.exports = {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    primaryColor: '#137333',
     icon: getAssetPath('icon.png'),
     ios: {
         bundleIdentifier: APPLICATION_ID,
@@ -77,10 +78,6 @@ module.exports = {
                     'Rollmark uses Bluetooth to connect to your sensor ball and receive each putt.',
                 neverForLocation: true,
             },
-        ],
-        [
-            '@react-native-community/datetimepicker',
-            { android: { datePicker: { colorAccent: { light: '#137333', dark: '#5ee27a' } } } },
         ],
         ...(isFirebaseEnabled ? firebasePlugins : []),
     ],
