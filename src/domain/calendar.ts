@@ -5,6 +5,8 @@ export type LocalDate = string;
 
 export const DAYS_PER_WEEK = 7;
 
+const MS_PER_DAY = 86_400_000;
+
 export function getLocalDate(time: ConfigType): LocalDate {
     return dayjs(time).format('YYYY-MM-DD');
 }
@@ -14,7 +16,8 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 }
 
 export function countDaysBetween(earlierDate: LocalDate, laterDate: LocalDate): number {
-    return dayjs(laterDate).diff(earlierDate, 'day');
+    // `Date.parse` reads a date as UTC, where no clock change shortens a day.
+    return (Date.parse(laterDate) - Date.parse(earlierDate)) / MS_PER_DAY;
 }
 
 /** Returns the Monday of the week that contains `time`. */

@@ -1,4 +1,4 @@
-import { calculateMean, roundHalfUp } from './arithmetic';
+import { calculateMean, removeFloatError, roundHalfUp } from './arithmetic';
 import { STIMP_RANGE } from './limits';
 import { calculateStimp } from './roll';
 
@@ -24,7 +24,7 @@ export function measureGreen(rolls: MeasuredRoll[]): GreenMeasurement {
     const meanStimp = calculateMean(stimps);
     const minStimp = Math.min(...stimps);
     const maxStimp = Math.max(...stimps);
-    if (maxStimp - minStimp > meanStimp * MAX_RELATIVE_DISAGREEMENT) {
+    if (removeFloatError((maxStimp - minStimp) / meanStimp) > MAX_RELATIVE_DISAGREEMENT) {
         return { status: 'inconsistent', minStimp, maxStimp };
     }
 
