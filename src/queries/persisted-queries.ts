@@ -25,7 +25,8 @@ function evictFormerStudents(
     students: Student[],
 ): void {
     const studentIds = new Set<unknown>(students.map((student) => student.id));
-    queryClient.removeQueries({
+    // Unlike a removal, a reset also takes the data away from a mounted screen.
+    void queryClient.resetQueries({
         queryKey: [STUDENT_DATA_KEY],
         predicate: ({ queryKey: [, studentId] }) => !studentIds.has(studentId),
     });

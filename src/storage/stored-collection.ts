@@ -19,6 +19,7 @@ interface CollectionOptions<Item> {
 export class StoredCollection<Item> {
     readonly store: StoreApi<readonly Item[]> = createStore<readonly Item[]>(() => []);
     private readonly itemsById = new Map<string, Item>();
+    private readonly corruptIds = new Set<string>();
 
     constructor(
         private readonly jsonStore: JsonStore,
@@ -27,6 +28,7 @@ export class StoredCollection<Item> {
         for (const key of jsonStore.listKeys(options.keyPrefix)) {
             const item = jsonStore.readValue(key, options.schema);
             if (item) this.itemsById.set(options.getId(item), item);
+            else this.markCorrupt(key.slice(options.keyPrefix.length));
         }
         this.publishItems();
     }
@@ -39,11 +41,21 @@ export class StoredCollection<Item> {
         return this.itemsById.get(id);
     }
 
+    /** An id stays marked until its item is written or removed. */
+    markCorrupt(id: string): void {
+        this.corruptIds.add(id);
+    }
+
+    listCorruptIds(): string[] {
+        return [...this.corruptIds];
+    }
+
     putItems(items: readonly Item[]): void {
         for (const item of items) {
             const id = this.options.getId(item);
             this.jsonStore.writeValue(this.options.keyPrefix + id, item);
             this.itemsById.set(id, item);
+            this.corruptIds.delete(id);
         }
         if (items.length > 0) this.publishItems();
     }
@@ -52,12 +64,13 @@ export class StoredCollection<Item> {
         for (const id of ids) {
             this.jsonStore.removeValue(this.options.keyPrefix + id);
             this.itemsById.delete(id);
+            this.corruptIds.delete(id);
         }
         if (ids.length > 0) this.publishItems();
     }
 
     removeAllItems(): void {
-        this.removeItems([...this.itemsById.keys()]);
+        this.removeItems([...this.itemsById.keys(), ...this.corruptIds]);
     }
 
     private publishItems(): void {

@@ -6,6 +6,7 @@ import type { JsonStore } from './json-store';
 /** One stored value. Subscribers of `store` see a change only after it is written. */
 export class StoredValue<Value> {
     readonly store: StoreApi<Value>;
+    private isStored: boolean;
 
     constructor(
         private readonly jsonStore: JsonStore,
@@ -13,23 +14,27 @@ export class StoredValue<Value> {
         schema: z.ZodType<Value>,
         private readonly defaultValue: Value,
     ) {
-        this.store = createStore(() => jsonStore.readValue(key, schema) ?? defaultValue);
+        const storedValue = jsonStore.readValue(key, schema);
+        this.isStored = storedValue !== undefined;
+        this.store = createStore(() => storedValue ?? defaultValue);
     }
 
     getValue(): Value {
         return this.store.getState();
     }
 
-    /** An equal `value` is ignored, so that a download without changes renders nothing. */
+    /** Ignores a `value` already stored, so that a download without changes renders nothing. */
     setValue(value: Value): void {
-        if (JSON.stringify(value) === JSON.stringify(this.getValue())) return;
+        if (this.isStored && JSON.stringify(value) === JSON.stringify(this.getValue())) return;
 
         this.jsonStore.writeValue(this.key, value);
+        this.isStored = true;
         this.store.setState(value, true);
     }
 
     resetValue(): void {
         this.jsonStore.removeValue(this.key);
+        this.isStored = false;
         this.store.setState(this.defaultValue, true);
     }
 }

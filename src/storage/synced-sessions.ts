@@ -21,8 +21,11 @@ export class SyncedSessions {
         });
     }
 
+    /** Marks a listed session whose putts are unreadable, so that the next sync replaces it. */
     readPutts(sessionId: string): Putt[] {
-        return this.jsonStore.readValue(PUTTS_KEY_PREFIX + sessionId, puttListSchema) ?? [];
+        const putts = this.jsonStore.readValue(PUTTS_KEY_PREFIX + sessionId, puttListSchema);
+        if (!putts && this.summaries.findItem(sessionId)) this.summaries.markCorrupt(sessionId);
+        return putts ?? [];
     }
 
     /** Putts are written first and removed last, so that a listed session always has them. */

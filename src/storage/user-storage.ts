@@ -34,7 +34,6 @@ import { StoredCollection } from './stored-collection';
 import { StoredValue } from './stored-value';
 import { SyncedSessions } from './synced-sessions';
 
-const DOWNLOAD_STATE_KEY = 'downloadState';
 const NO_DOWNLOAD: DownloadState = { cursor: null, isComplete: false };
 const DEFAULT_GREEN: Green = { stimp: DEFAULT_STIMP, surface: 'outdoor' };
 
@@ -63,12 +62,9 @@ export interface UserStorage {
 }
 
 export function openUserStorage(services: Services, user: User): UserStorage {
-    const keyValueStore = services.openKeyValueStore(`user-${user.id}`);
-    const store = new JsonStore(keyValueStore, (error) => {
-        reportFailure(services.crashReporter, 'storage', error);
-        // Without a cursor, the next launch downloads everything and replaces the corrupt value.
-        keyValueStore.remove(DOWNLOAD_STATE_KEY);
-    });
+    const store = new JsonStore(services.openKeyValueStore(`user-${user.id}`), (error) =>
+        reportFailure(services.crashReporter, 'storage', error),
+    );
 
     return {
         userId: user.id,
@@ -99,8 +95,7 @@ export function openUserStorage(services: Services, user: User): UserStorage {
         coachLinks: new StoredValue(store, 'coachLinks', coachLinkSchema.array().nullable(), null),
         students: new StoredValue(store, 'students', studentSchema.array().nullable(), null),
         authoredPlans: new StoredValue(store, 'authoredPlans', planSchema.array().nullable(), null),
-        // Read last, so that a corrupt value above restarts the download in this launch.
-        downloadState: new StoredValue(store, DOWNLOAD_STATE_KEY, downloadStateSchema, NO_DOWNLOAD),
+        downloadState: new StoredValue(store, 'downloadState', downloadStateSchema, NO_DOWNLOAD),
         removeAllData: () => store.removeAllValues(),
     };
 }

@@ -66,8 +66,13 @@ export class Auth {
 
     async deleteAccount(account: Account): Promise<void> {
         await account.api.deleteUser();
-        this.closeAccount(account, null);
         account.storage.removeAllData();
+
+        // Another user can have signed in while the request was in flight.
+        const currentAccount = this.store.getState().account;
+        if (currentAccount && currentAccount !== account) return;
+
+        this.closeAccount(account, null);
         await this.deleteToken();
     }
 

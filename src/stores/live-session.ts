@@ -28,7 +28,7 @@ export class LiveSession {
     readonly recordedPutts = new Emitter<RecordedPutt>();
     /** The ball can send a stroke again, and one that was ignored must stay ignored. */
     private readonly ignoredStrokeIds = new Set<number>();
-    private isSuspended = false;
+    private suspensionCount = 0;
 
     constructor(
         private readonly storage: UserStorage,
@@ -40,6 +40,7 @@ export class LiveSession {
         if (this.storage.activeSession.getValue()) return;
 
         this.ignoredStrokeIds.clear();
+        this.store.setState({ hasWriteFailed: false });
         this.storage.activePutts.removeAllItems();
         this.storage.lastGreen.setValue({ stimp: options.stimp, surface: options.surface });
         this.storage.activeSession.setValue({
@@ -55,7 +56,8 @@ export class LiveSession {
         if (!session || this.isRepeatedStroke(stroke)) return;
 
         const earlierPutts = this.storage.activePutts.getItems();
-        if (session.isPaused || this.isSuspended || getStopReason(earlierPutts, session.mode)) {
+        const isSuspended = this.suspensionCount > 0;
+        if (session.isPaused || isSuspended || getStopReason(earlierPutts, session.mode)) {
             this.ignoredStrokeIds.add(stroke.strokeId);
             return;
         }
@@ -67,8 +69,7 @@ export class LiveSession {
             seq: (earlierPutts.at(-1)?.seq ?? 0) + 1,
             at: new Date().toISOString(),
         };
-        const isStored = this.storePutt(putt);
-        this.store.setState({ hasWriteFailed: !isStored });
+        const isStored = this.attemptWrite(() => this.storage.activePutts.putItems([putt]));
         if (isStored) this.recordedPutts.emitEvent({ putt, earlierPutts, session });
     }
 
@@ -79,19 +80,20 @@ export class LiveSession {
         if (!session || !putt) return;
         if (getRestoreBlocker(putt, isDrillComplete(activePutts.getItems(), session.mode))) return;
 
-        activePutts.putItems([{ ...putt, excluded: !putt.excluded }]);
+        this.attemptWrite(() => activePutts.putItems([{ ...putt, excluded: !putt.excluded }]));
     }
 
     setPaused(isPaused: boolean): void {
-        const session = this.storage.activeSession.getValue();
-        if (session) this.storage.activeSession.setValue({ ...session, isPaused });
+        const { activeSession } = this.storage;
+        const session = activeSession.getValue();
+        if (session) this.attemptWrite(() => activeSession.setValue({ ...session, isPaused }));
     }
 
-    /** Ignores strokes until the returned function is called. */
+    /** Ignores strokes until the returned function is called. Suspensions can overlap. */
     suspendRecording(): () => void {
-        this.isSuspended = true;
+        this.suspensionCount += 1;
         return () => {
-            this.isSuspended = false;
+            this.suspensionCount -= 1;
         };
     }
 
@@ -103,12 +105,14 @@ export class LiveSession {
     }
 
     /** Returns false if the write failed, as it does when the phone is full. */
-    private storePutt(putt: Putt): boolean {
+    private attemptWrite(writeValue: () => void): boolean {
         try {
-            this.storage.activePutts.putItems([putt]);
+            writeValue();
+            this.store.setState({ hasWriteFailed: false });
             return true;
         } catch (error) {
             reportFailure(this.services.crashReporter, 'storage', error);
+            this.store.setState({ hasWriteFailed: true });
             return false;
         }
     }

@@ -66,9 +66,25 @@ export function applyProfileChanges(user: User, changes: readonly Change[]): Use
     return profileChange ? { ...user, ...profileChange.payload } : user;
 }
 
+function storePlanChanges(storage: UserStorage, changes: readonly Change[]): void {
+    storage.plans.setValue(applyPlanChanges(storage.plans.getValue(), changes));
+}
+
+/** Idempotent, so that `changes` can be replayed. */
 export function storeAcceptedChanges(storage: UserStorage, changes: readonly Change[]): void {
     storage.syncedSessions.putSessions(listOwnSessions(changes, storage.userId));
     storage.syncedSessions.removeSessions(listDeletedSessionIds(changes));
     storage.user.setValue(applyProfileChanges(storage.user.getValue(), changes));
-    storage.plans.setValue(applyPlanChanges(storage.plans.getValue(), changes));
+    storePlanChanges(
+        storage,
+        changes.filter((change) => change.entity === 'planItem'),
+    );
+}
+
+/** Not idempotent: each call counts the rounds in `changes` again. */
+export function storeCompletedRounds(storage: UserStorage, changes: readonly Change[]): void {
+    storePlanChanges(
+        storage,
+        changes.filter((change) => change.entity === 'session'),
+    );
 }

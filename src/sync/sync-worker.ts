@@ -4,7 +4,11 @@ import { type ApiErrorCode, getErrorCode } from '@/api/api-error';
 import { reportFailure } from '@/services/crash-reporter';
 
 import { calculateRetryDelay } from './backoff';
-import { downloadProfileAndPlans, downloadSessionChanges } from './download';
+import {
+    downloadProfileAndPlans,
+    downloadSessionChanges,
+    replaceCorruptSessions,
+} from './download';
 import type { SyncContext } from './sync-context';
 import { uploadPendingEntries } from './upload';
 
@@ -55,6 +59,7 @@ export class SyncWorker {
         await uploadPendingEntries(this.context);
         await downloadProfileAndPlans(this.context);
         await downloadSessionChanges(this.context);
+        await replaceCorruptSessions(this.context);
         if (this.context.signal.aborted) return;
 
         this.failureCount = 0;

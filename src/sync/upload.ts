@@ -3,7 +3,7 @@ import { ApiError } from '@/api/api-error';
 import { reportFailure } from '@/services/crash-reporter';
 import type { QueueEntry } from '@/storage/queue-entry';
 
-import { storeAcceptedChanges } from './apply-changes';
+import { storeAcceptedChanges, storeCompletedRounds } from './apply-changes';
 import { selectNextBatch, sendBatch } from './batches';
 import type { SyncContext } from './sync-context';
 
@@ -41,9 +41,10 @@ function storeResults(context: SyncContext, batch: QueueEntry[], results: SyncRe
         }
     }
 
-    // An entry leaves the queue last. If the app is killed before that, it is replayed.
+    // If the app is killed before an entry leaves the queue, the entry is replayed.
     storeAcceptedChanges(storage, acceptedEntries);
     acceptedEntries.forEach((entry) => syncQueue.removeEntry(entry));
+    storeCompletedRounds(storage, acceptedEntries);
 }
 
 /** Rejects at the first failure that is worth retrying; the remaining entries stay pending. */
