@@ -4,8 +4,6 @@ import * as Speech from 'expo-speech';
 
 import type { HandsFree, HapticKind } from '../services';
 
-const KEEP_AWAKE_TAG = 'putting';
-
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
     impact: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy),
     success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
@@ -15,19 +13,32 @@ const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
 /** A phone may lack a motor or a voice, or refuse a wake lock. Practice goes on without them. */
 function ignoreFailure(): void {}
 
+let speechRequestCount = 0;
+let keepAwakeRequestCount = 0;
+
+/** expo-speech queues utterances, so it is stopped first and only the latest request speaks. */
+async function replaceUtterance(text: string | null): Promise<void> {
+    speechRequestCount += 1;
+    const requestNumber = speechRequestCount;
+    await Speech.stop();
+    if (text !== null && requestNumber === speechRequestCount) {
+        Speech.speak(text, { language: 'en' });
+    }
+}
+
+function keepScreenAwake(): () => void {
+    // A release is asynchronous, so with a shared tag it would cancel the request that follows it.
+    keepAwakeRequestCount += 1;
+    const tag = `putting-${keepAwakeRequestCount}`;
+    const activation = activateKeepAwakeAsync(tag).catch(ignoreFailure);
+    return () => {
+        activation.then(() => deactivateKeepAwake(tag)).catch(ignoreFailure);
+    };
+}
+
 export const systemHandsFree: HandsFree = {
     playHaptic: (kind) => void HAPTIC_PLAYERS[kind]().catch(ignoreFailure),
-    speakText(text) {
-        // expo-speech queues utterances unless it is stopped first.
-        Speech.stop()
-            .then(() => Speech.speak(text, { language: 'en' }))
-            .catch(ignoreFailure);
-    },
-    stopSpeaking: () => void Speech.stop().catch(ignoreFailure),
-    keepScreenAwake() {
-        const activation = activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(ignoreFailure);
-        return () => {
-            activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG)).catch(ignoreFailure);
-        };
-    },
+    speakText: (text) => void replaceUtterance(text).catch(ignoreFailure),
+    stopSpeaking: () => void replaceUtterance(null).catch(ignoreFailure),
+    keepScreenAwake,
 };
