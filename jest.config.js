@@ -23,11 +23,21 @@ const commonOptions = {
     ],
 };
 
+function createNodeProject(displayName, testMatch) {
+    return {
+        ...commonOptions,
+        displayName,
+        testMatch,
+        transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+    };
+}
+
 function createPlatformProject(platform) {
     return {
         ...commonOptions,
         displayName: platform,
         preset: `jest-expo/${platform}`,
+        transform: { '\\.mjs$': 'babel-jest' },
         testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
         setupFilesAfterEnv: ['<rootDir>/test/support/native-mocks.ts'],
         moduleNameMapper: {
@@ -41,12 +51,8 @@ function createPlatformProject(platform) {
 module.exports = {
     testTimeout: 60_000,
     projects: [
-        {
-            ...commonOptions,
-            displayName: 'unit',
-            testMatch: ['**/*.test.ts', '!**/*.native.test.ts', '!**/test/contract/**'],
-        },
-        { ...commonOptions, displayName: 'contract', testMatch: ['**/test/contract/*.test.ts'] },
+        createNodeProject('unit', ['**/*.test.ts', '!**/*.native.test.ts', '!**/test/contract/**']),
+        createNodeProject('contract', ['**/test/contract/*.test.ts']),
         createPlatformProject('ios'),
         createPlatformProject('android'),
     ],

@@ -2,7 +2,7 @@ import { range, sum } from 'd3-array';
 
 import { addDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from './calendar';
 import { filterSessions, groupSessionsByWeek, type SessionWeek } from './history';
-import type { Session } from './types';
+import type { Session, SessionStatistics } from './types';
 
 export const TREND_METRICS = ['startLineError', 'distanceError', 'speedSpread'] as const;
 export const TREND_WEEK_COUNTS = [4, 12, 52] as const;
@@ -18,7 +18,7 @@ export interface TrendPoint {
 }
 
 /** Returns null if `session` says nothing about `metric`. */
-export function getMetricValue(session: Session, metric: TrendMetric): number | null {
+export function getMetricValue(session: SessionStatistics, metric: TrendMetric): number | null {
     switch (metric) {
         case 'startLineError':
             return session.avgAbsStartLineDeg;

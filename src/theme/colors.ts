@@ -4,8 +4,6 @@ const commonColors = {
     accentRaised: '#55cc6e',
     danger: '#dc2626',
     white: '#ffffff',
-    black: '#000000',
-    transparent: 'transparent',
     ballDimple: '#e2e4e2',
     plotBackground: '#0f3d21',
     plotLabel: '#c6ebd0',

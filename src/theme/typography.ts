@@ -28,3 +28,8 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/** Limits the system text size. Type that is already large grows less, so that it still fits. */
+export function getMaxFontScale(variant: TextVariant): number {
+    return typography[variant].fontSize >= typography.metric.fontSize ? 1.15 : 1.5;
+}

@@ -1,0 +1,21 @@
+/** Stands where a figure would be. */
+export const NO_VALUE = '–';
+
+type OptionalText = string | null | undefined | false;
+
+export function joinDetails(...details: OptionalText[]): string {
+    return details.filter(Boolean).join(' · ');
+}
+
+/** Joins with commas, which speech and screen readers pause at. */
+export function joinPhrases(...phrases: OptionalText[]): string {
+    return phrases.filter(Boolean).join(', ');
+}
+
+export function joinSentences(...sentences: OptionalText[]): string {
+    return sentences.filter(Boolean).join(' ');
+}
+
+export function capitalizeText(text: string): string {
+    return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,0 +1,27 @@
+function splitWords(text: string): string[] {
+    return text.trim().split(/\s+/);
+}
+
+export function getFirstName(displayName: string): string {
+    return splitWords(displayName)[0] ?? displayName;
+}
+
+export function getInitials(displayName: string): string {
+    const [firstInitial = '', ...otherInitials] = splitWords(displayName).map(([letter]) => letter);
+    return (firstInitial + (otherInitials.at(-1) ?? '')).toUpperCase();
+}
+
+function normalizeForSearch(text: string): string {
+    const textWithoutAccents = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+    return textWithoutAccents.toLowerCase();
+}
+
+/** Ignores case, accents, extra spaces and word order. */
+export function matchesSearch(text: string, search: string): boolean {
+    const normalizedText = normalizeForSearch(text);
+    return splitWords(normalizeForSearch(search)).every((word) => normalizedText.includes(word));
+}
+
+export function sortByName<Person extends { displayName: string }>(people: Person[]): Person[] {
+    return [...people].sort((first, second) => first.displayName.localeCompare(second.displayName));
+}

@@ -1,0 +1,21 @@
+import { useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+
+const SHORT_SCREEN_HEIGHT = 700;
+
+interface LayoutSize {
+    width: number;
+    height: number;
+    onLayout(event: LayoutChangeEvent): void;
+}
+
+/** The size is 0 × 0 until the view that receives `onLayout` has been laid out. */
+export function useLayoutSize(): LayoutSize {
+    const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+    return { width, height, onLayout: (event) => setSize(event.nativeEvent.layout) };
+}
+
+/** Illustrations and display type shrink on a short screen, so that the content stays in view. */
+export function useIsShortScreen(): boolean {
+    return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+}

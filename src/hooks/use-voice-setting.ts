@@ -1,0 +1,17 @@
+import { useStore } from 'zustand';
+
+import { useAccount } from './use-account';
+import { useServices } from './use-services';
+
+export function useVoiceSetting(): { isVoiceEnabled: boolean; toggleVoice(): void } {
+    const { storage } = useAccount();
+    const { handsFree } = useServices();
+    const isVoiceEnabled = useStore(storage.isVoiceEnabled.store);
+
+    function toggleVoice(): void {
+        if (isVoiceEnabled) handsFree.stopSpeaking();
+        storage.isVoiceEnabled.setValue(!isVoiceEnabled);
+    }
+
+    return { isVoiceEnabled, toggleVoice };
+}
