@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { formatBattery } from '@/helpers/format-measurements';
+import { joinDetails } from '@/helpers/format-text';
+import type { BallState, BallStatus } from '@/hooks/use-ball';
+import { t } from '@/locale';
+
+import { Icon } from '../primitives/icon';
+
+export const BALL_STATUS_COLORS = {
+    connected: 'textPrimary',
+    connecting: 'textSecondary',
+    disconnected: 'textSecondary',
+    lowBattery: 'warning',
+} as const;
+
+export const BALL_STATUS_ICONS = {
+    connecting: 'bluetoothSearching',
+    disconnected: 'bluetoothOff',
+    lowBattery: 'batteryLow',
+} as const;
+
+/** Returns null unless the ball is connected and has reported its battery. */
+export function formatLiveBattery({ isConnected, batteryPct }: BallState): string | null {
+    return isConnected && batteryPct !== null ? formatBattery(batteryPct) : null;
+}
+
+/** Returns "Connected · 82%". */
+export function formatBallStatus(ballState: BallState): string {
+    return joinDetails(t(`ball.statuses.${ballState.status}`), formatLiveBattery(ballState));
+}
+
+export function BallStatusIcon({ status }: { status: BallStatus }) {
+    if (status === 'connected') return <View style={styles.dot} />;
+    return <Icon name={BALL_STATUS_ICONS[status]} color={BALL_STATUS_COLORS[status]} size={16} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+    dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: theme.colors.accentText },
+}));

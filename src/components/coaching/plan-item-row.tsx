@@ -1,0 +1,83 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { countDaysBetween, type LocalDate, type PlanItem } from '@/domain';
+import { formatDueDate, formatRounds } from '@/helpers/format-plans';
+import { formatExercise } from '@/helpers/format-sessions';
+import { joinDetails } from '@/helpers/format-text';
+import { useToday } from '@/hooks/use-today';
+import { useUnits } from '@/hooks/use-user';
+import { t } from '@/locale';
+import type { ColorName } from '@/theme/colors';
+
+import { Icon } from '../primitives/icon';
+import { Fill, Row } from '../primitives/row';
+import { Text } from '../primitives/text';
+
+const DUE_SOON_DAY_COUNT = 2;
+
+function getUrgencyColor({ done, dueDate }: PlanItem, today: LocalDate): ColorName {
+    if (done || dueDate === null) return 'textSecondary';
+
+    const remainingDayCount = countDaysBetween(today, dueDate);
+    if (remainingDayCount < 0) return 'error';
+    return remainingDayCount <= DUE_SOON_DAY_COUNT ? 'warning' : 'textSecondary';
+}
+
+export function DoneMark({ isDone }: { isDone: boolean }) {
+    return (
+        <View style={styles.markArea}>
+            <View style={styles.mark(isDone)}>
+                {isDone && <Icon name="check" color="onAccent" size={16} />}
+            </View>
+        </View>
+    );
+}
+
+/** `children` are the item's action. */
+export function PlanItemRow({
+    item,
+    mark,
+    children,
+}: PropsWithChildren<{ item: PlanItem; mark: ReactNode }>) {
+    const today = useToday();
+    const units = useUnits();
+    const details = joinDetails(
+        formatRounds(item),
+        item.bestScore !== null && t('plans.best', { score: item.bestScore }),
+        !item.done && item.dueDate && formatDueDate(item.dueDate, today),
+    );
+    return (
+        <Row gap={0} style={styles.row}>
+            {mark}
+            <Fill style={styles.text}>
+                <Text variant="rowTitle">{formatExercise(item, units)}</Text>
+                <Text variant="caption" color={getUrgencyColor(item, today)}>
+                    {details}
+                </Text>
+            </Fill>
+            {children}
+        </Row>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    row: { paddingVertical: 10 },
+    text: { paddingRight: theme.spacing.smallGap },
+    markArea: {
+        width: theme.sizes.touchTarget,
+        height: theme.sizes.touchTarget,
+        justifyContent: 'center',
+    },
+    mark: (isDone: boolean) => ({
+        width: 28,
+        height: 28,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: theme.radii.pill,
+        borderWidth: 2,
+        borderColor: isDone ? theme.colors.accent : theme.colors.textSecondary,
+        backgroundColor: isDone ? theme.colors.accent : theme.colors.surface,
+    }),
+}));

@@ -1,0 +1,94 @@
+import { type FieldValues, useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { NumberRange } from '@/domain';
+import { parseDecimal, stepNumber } from '@/helpers/number-input';
+import { t } from '@/locale';
+
+import { FieldError } from './field-error';
+import type { TextBinding } from './text-field';
+import { IconButton } from '../buttons/icon-button';
+import { Fill, Row } from '../primitives/row';
+import { Text } from '../primitives/text';
+import { TextEntry } from '../primitives/text-entry';
+
+interface StepperFieldProps<Values extends FieldValues, Output> extends TextBinding<
+    Values,
+    Output
+> {
+    label: string;
+    hint: string;
+    range: NumberRange;
+    unit?: string;
+}
+
+/** A number that can be typed, or stepped with two buttons. */
+export function StepperField<Values extends FieldValues, Output>({
+    control,
+    name,
+    label,
+    hint,
+    range,
+    unit,
+}: StepperFieldProps<Values, Output>) {
+    const { field, fieldState } = useController({ control, name });
+    const { ref, value, onChange, onBlur } = field;
+    const number = parseDecimal(value) ?? range.min;
+
+    return (
+        <View style={styles.container}>
+            <Row gap={2}>
+                <Fill>
+                    <Text variant="rowTitle">{label}</Text>
+                    <Text variant="caption" color="textSecondary">
+                        {hint}
+                    </Text>
+                </Fill>
+                <IconButton
+                    icon="minus"
+                    variant="secondary"
+                    label={t('actions.decrease', { label })}
+                    onPress={() => onChange(String(stepNumber(number, -1, range)))}
+                />
+                <View style={styles.value}>
+                    <TextEntry
+                        variant="metric"
+                        ref={ref}
+                        aria-label={label}
+                        value={value}
+                        onChangeText={onChange}
+                        onBlur={onBlur}
+                        inputMode="decimal"
+                        enterKeyHint="done"
+                        selectTextOnFocus
+                        style={styles.input(unit !== undefined)}
+                    />
+                    {unit && (
+                        <Text variant="labelStrong" allowFontScaling={false} style={styles.unit}>
+                            {unit}
+                        </Text>
+                    )}
+                </View>
+                <IconButton
+                    icon="plus"
+                    variant="secondary"
+                    label={t('actions.increase', { label })}
+                    onPress={() => onChange(String(stepNumber(number, 1, range)))}
+                />
+            </Row>
+            <FieldError message={fieldState.error?.message} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    container: { gap: 4 },
+    value: { width: 72, flexDirection: 'row', alignItems: 'center' },
+    input: (hasUnit: boolean) => ({
+        width: hasUnit ? 50 : 72,
+        height: theme.sizes.touchTarget,
+        textAlign: hasUnit ? 'right' : 'center',
+    }),
+    unit: { paddingLeft: 3, paddingTop: 7 },
+}));

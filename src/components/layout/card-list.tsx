@@ -1,0 +1,59 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import { PAGE_PADDING, ScrollBody } from './scroll-body';
+
+/** New rows arrive at the top, where they must come into view. */
+export const NO_SCROLL_ANCHOR = { disabled: true };
+
+function CardGap() {
+    return <View style={styles.gap} />;
+}
+
+interface CardListProps<Item> extends Pick<
+    FlashListProps<Item>,
+    'renderItem' | 'keyExtractor' | 'getItemType'
+> {
+    data: Item[];
+    emptyState: ReactElement;
+    onRefresh(): Promise<unknown>;
+}
+
+/** A page-wide list with pull to refresh. */
+export function CardList<Item>({ data, emptyState, onRefresh, ...listProps }: CardListProps<Item>) {
+    const { colors } = useUnistyles().theme;
+    const [isRefreshing, setIsRefreshing] = useState(false);
+
+    function handleRefresh(): void {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+    }
+
+    const refreshControl = (
+        <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={handleRefresh}
+            tintColor={colors.textSecondary}
+        />
+    );
+    if (data.length === 0)
+        return <ScrollBody refreshControl={refreshControl}>{emptyState}</ScrollBody>;
+    return (
+        <FlashList
+            {...listProps}
+            data={data}
+            refreshControl={refreshControl}
+            ItemSeparatorComponent={CardGap}
+            contentContainerStyle={PAGE_PADDING}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+        />
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    gap: { height: theme.spacing.gap },
+}));

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { type PropsWithChildren, useEffect } from 'react';
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+
+import { FormBody } from './scroll-body';
+import { StackScreen } from './stack-screen';
+import { SubmitButton } from '../forms/submit-button';
+import { UnsavedChangesGuard } from '../overlays/unsaved-changes-guard';
+
+interface EditorScreenProps<Values extends FieldValues, Output> {
+    control: Control<Values, unknown, Output>;
+    title: string;
+    submitTitle: string;
+    /** The screen that shows the saved result. */
+    exitHref: string;
+    onSubmit(): void;
+}
+
+/** A form screen that closes after a successful submit, and asks before it drops changes. */
+export function EditorScreen<Values extends FieldValues, Output>({
+    control,
+    title,
+    submitTitle,
+    exitHref,
+    onSubmit,
+    children,
+}: PropsWithChildren<EditorScreenProps<Values, Output>>) {
+    const { isDirty, isSubmitSuccessful } = useFormState({ control });
+
+    useEffect(() => {
+        if (isSubmitSuccessful) router.dismissTo(exitHref);
+    }, [isSubmitSuccessful, exitHref]);
+
+    return (
+        <StackScreen
+            title={title}
+            isEditor
+            footer={<SubmitButton control={control} title={submitTitle} onPress={onSubmit} />}
+        >
+            <FormBody>{children}</FormBody>
+            <UnsavedChangesGuard hasChanges={isDirty && !isSubmitSuccessful} />
+        </StackScreen>
+    );
+}

@@ -1,0 +1,62 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { spacing } from '@/theme/themes';
+
+/** Keeps a focused field and its error above the footer, which rides on the keyboard. */
+const FOOTER_CLEARANCE = 150;
+const FULL_HEIGHT = { flexGrow: 1 };
+
+/** The padding of a page, for the `contentContainerStyle` of a list. */
+export const PAGE_PADDING = {
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.smallGap,
+    paddingBottom: spacing.gap,
+};
+
+export function PageContent({ children }: PropsWithChildren) {
+    return <View style={styles.content}>{children}</View>;
+}
+
+/** Holds controls that stay in place above a list. */
+export function Toolbar({ children }: PropsWithChildren) {
+    return <View style={styles.toolbar}>{children}</View>;
+}
+
+export function ScrollBody({
+    refreshControl,
+    children,
+}: Pick<ScrollViewProps, 'refreshControl' | 'children'>) {
+    return (
+        <ScrollView refreshControl={refreshControl} contentContainerStyle={FULL_HEIGHT}>
+            <PageContent>{children}</PageContent>
+        </ScrollView>
+    );
+}
+
+export function FormScrollView({ children }: PropsWithChildren) {
+    return (
+        <KeyboardAwareScrollView
+            bottomOffset={FOOTER_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={FULL_HEIGHT}
+        >
+            {children}
+        </KeyboardAwareScrollView>
+    );
+}
+
+export function FormBody({ children }: PropsWithChildren) {
+    return (
+        <FormScrollView>
+            <PageContent>{children}</PageContent>
+        </FormScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { ...PAGE_PADDING, flexGrow: 1, gap: spacing.gap },
+    toolbar: { ...PAGE_PADDING, paddingBottom: 4, gap: spacing.gap },
+});

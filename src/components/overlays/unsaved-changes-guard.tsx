@@ -1,0 +1,26 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+
+import { t } from '@/locale';
+
+import { ConfirmSheet } from './confirm-sheet';
+
+/** Asks before any way of leaving the screen: its button, a swipe or Android's back button. */
+export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+    const navigation = useNavigation();
+    const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+    usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+    if (!blockedAction) return null;
+    return (
+        <ConfirmSheet
+            title={t('unsavedChanges.title')}
+            message={t('unsavedChanges.message')}
+            confirmTitle={t('actions.discard')}
+            cancelTitle={t('unsavedChanges.keepEditing')}
+            onConfirm={() => navigation.dispatch(blockedAction)}
+            onClose={() => setBlockedAction(null)}
+        />
+    );
+}

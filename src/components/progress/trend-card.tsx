@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { LocalDate, TrendMetric, TrendPoint } from '@/domain';
+import { formatWeek } from '@/helpers/format-dates';
+import { formatMetricValue } from '@/helpers/format-sessions';
+import { joinDetails } from '@/helpers/format-text';
+import { t } from '@/locale';
+
+import { TrendChart } from '../charts/trend-chart';
+import { Card } from '../primitives/card';
+import { Pill } from '../primitives/pill';
+import { Row } from '../primitives/row';
+import { Text } from '../primitives/text';
+
+interface ChangePillProps {
+    metric: TrendMetric;
+    firstValue: number;
+    value: number;
+}
+
+/** Every metric is an error, so down is better. */
+function ChangePill({ metric, firstValue, value }: ChangePillProps) {
+    const firstValueText = formatMetricValue(metric, firstValue);
+    const title = t('progress.change', { value: firstValueText });
+    if (firstValueText === formatMetricValue(metric, value))
+        return <Pill title={t('progress.noChange')} />;
+    if (value < firstValue) return <Pill title={title} icon="trendingDown" color="accentText" />;
+    return <Pill title={title} icon="trendingUp" color="warning" />;
+}
+
+interface TrendCardProps {
+    metric: TrendMetric;
+    points: TrendPoint[];
+    today: LocalDate;
+}
+
+export function TrendCard({ metric, points, today }: TrendCardProps) {
+    const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+    const title = t(`statistics.${metric}`);
+    const weeks = points.flatMap(({ weekStart, value }, index) =>
+        value === null ? [] : { weekStart, value, index },
+    );
+    const firstWeek = weeks[0];
+    const lastWeek = weeks.at(-1);
+
+    if (!firstWeek || !lastWeek) {
+        return (
+            <Card style={styles.card}>
+                <Text variant="caption" color="textSecondary">
+                    {title}
+                </Text>
+                <Text>{t(`progress.noValues.${metric}`)}</Text>
+            </Card>
+        );
+    }
+
+    const shownWeek = weeks.find((week) => week.index === selectedIndex) ?? lastWeek;
+    const summary = t('progress.chartSummary', {
+        metric: title,
+        first: formatMetricValue(metric, firstWeek.value),
+        last: formatMetricValue(metric, lastWeek.value),
+        count: points.length,
+    });
+    return (
+        <Card style={styles.card}>
+            <Text variant="caption" color="textSecondary">
+                {joinDetails(title, formatWeek(shownWeek.weekStart, today))}
+            </Text>
+            <Row style={styles.headline}>
+                <Text variant="title" isTabular>
+                    {formatMetricValue(metric, shownWeek.value)}
+                </Text>
+                {shownWeek !== firstWeek && (
+                    <ChangePill
+                        metric={metric}
+                        firstValue={firstWeek.value}
+                        value={shownWeek.value}
+                    />
+                )}
+            </Row>
+            <TrendChart
+                points={points}
+                unit={metric === 'startLineError' ? '°' : '%'}
+                summary={summary}
+                highlightedIndex={shownWeek.index}
+                onSelectWeek={setSelectedIndex}
+            />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 4, paddingVertical: 16 },
+    headline: { minHeight: 36, justifyContent: 'space-between' },
+});

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { Session } from '@/domain';
+import { explainAdvice } from '@/helpers/explain-advice';
+import { joinDetails } from '@/helpers/format-text';
+import { useUnits } from '@/hooks/use-user';
+import { t } from '@/locale';
+
+import { type DrillAction, DrillButton } from './advice-cards';
+import { Card } from '../primitives/card';
+import { Text } from '../primitives/text';
+
+interface CurrentAdviceCardProps extends Partial<DrillAction> {
+    caption: string;
+    latestSession: Session;
+}
+
+export function CurrentAdviceCard({ caption, latestSession, onOpenDrill }: CurrentAdviceCardProps) {
+    const units = useUnits();
+    const [code = 'withinThresholds', ...otherCodes] = latestSession.advice;
+    const otherTitles = joinDetails(
+        ...otherCodes.map((otherCode) => t(`advice.titles.${otherCode}`)),
+    );
+    return (
+        <Card color="accent">
+            <View style={styles.text}>
+                <Text variant="captionStrong" color="onAccent">
+                    {caption}
+                </Text>
+                <Text role="heading" variant="title" color="onAccent">
+                    {t(`advice.titles.${code}`)}
+                </Text>
+                <Text variant="bodyMedium" color="onAccent">
+                    {explainAdvice(code, latestSession, units)}
+                </Text>
+                {otherCodes.length > 0 && (
+                    <Text variant="captionStrong" color="onAccent">
+                        {t('advice.also', { titles: otherTitles })}
+                    </Text>
+                )}
+            </View>
+            {onOpenDrill && (
+                <DrillButton
+                    code={code}
+                    session={latestSession}
+                    variant="primaryOnAccent"
+                    onOpenDrill={onOpenDrill}
+                />
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    text: { gap: 3 },
+});

@@ -1,0 +1,87 @@
+import {
+    getMetricValue,
+    type PuttStatistics,
+    type SessionStatistics,
+    TREND_METRICS,
+} from '@/domain';
+import type { AdvisedSession } from '@/helpers/explain-advice';
+import {
+    formatAngle,
+    formatGap,
+    formatLengthError,
+    formatQuantity,
+    getDistanceQuantity,
+    getSpeedQuantity,
+    getSpinQuantity,
+    getStartLineQuantity,
+} from '@/helpers/format-measurements';
+import { formatMetricValue } from '@/helpers/format-sessions';
+import { NO_VALUE } from '@/helpers/format-text';
+import { useUnits } from '@/hooks/use-user';
+import { t } from '@/locale';
+
+import { Card } from '../primitives/card';
+import { FigureGrid, type LabelledQuantity } from '../primitives/figure';
+import { Text } from '../primitives/text';
+
+interface StatisticsProps {
+    session: AdvisedSession;
+    puttStatistics: PuttStatistics;
+}
+
+/** Returns the figures that Progress charts, less those that `session` does not measure. */
+export function listTrendFigures(session: SessionStatistics): LabelledQuantity[] {
+    return TREND_METRICS.flatMap((metric) => {
+        const value = getMetricValue(session, metric);
+        if (value === null) return [];
+        return { label: t(`statistics.${metric}`), value: formatMetricValue(metric, value) };
+    });
+}
+
+export function AveragesCard({ session, puttStatistics }: StatisticsProps) {
+    const units = useUnits();
+    const { avgDistanceM, avgLaunchDeg, avgSpinRpm, mishitCount } = puttStatistics;
+    const figures = [
+        { label: t('statistics.avgSpeed'), ...getSpeedQuantity(session.avgSpeed, units) },
+        { label: t('statistics.avgDistance'), ...getDistanceQuantity(avgDistanceM, units) },
+        { label: t('putt.startLine'), ...getStartLineQuantity(session.avgStartLineDeg) },
+        ...listTrendFigures(session),
+        { label: t('putt.launch'), value: formatAngle(avgLaunchDeg) },
+        { label: t('putt.spin'), ...getSpinQuantity(avgSpinRpm) },
+        { label: t('statistics.mishitCount'), value: String(mishitCount) },
+    ];
+    return (
+        <Card>
+            <FigureGrid figures={figures} />
+            <Text variant="label" color="textSecondary">
+                {t('statistics.estimateNote')}
+            </Text>
+        </Card>
+    );
+}
+
+export function DispersionCard({ session, puttStatistics }: StatisticsProps) {
+    const units = useUnits();
+    const { avgStartLineDeg, puttCount, targetDistanceM } = session;
+    const { avgDistanceM, distanceSdM, startLineSdDeg } = puttStatistics;
+    const formatSpread = (spread: string) => (puttCount > 1 ? `±${spread}` : NO_VALUE);
+    const lineBias = formatQuantity(getStartLineQuantity(avgStartLineDeg, 'sides'));
+    const lengthBias =
+        targetDistanceM === null
+            ? t('dispersion.noTarget')
+            : formatLengthError(avgDistanceM - targetDistanceM, units);
+    const figures = [
+        { label: t('dispersion.lineBias'), value: lineBias },
+        { label: t('dispersion.lineSpread'), value: formatSpread(formatAngle(startLineSdDeg)) },
+        { label: t('dispersion.lengthBias'), value: lengthBias },
+        { label: t('dispersion.lengthSpread'), value: formatSpread(formatGap(distanceSdM, units)) },
+    ];
+    return (
+        <Card>
+            <FigureGrid figures={figures} columnCount={2} />
+            <Text variant="label" color="textSecondary">
+                {t('dispersion.explanation')}
+            </Text>
+        </Card>
+    );
+}
