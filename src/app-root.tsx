@@ -1,4 +1,3 @@
-import '@/locale/configure';
 import '@/theme/configure';
 
 import { ExpoRoot } from 'expo-router';

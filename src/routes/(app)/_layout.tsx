@@ -1,0 +1,47 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Redirect, Stack } from 'expo-router';
+import { useStore } from 'zustand';
+
+import { AccountContext } from '@/hooks/use-account';
+import { usePuttFeedback } from '@/hooks/use-feedback';
+import { useAppStores } from '@/hooks/use-services';
+import { useUser } from '@/hooks/use-user';
+
+/** Puts the tabs behind a screen that a link opens. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
+
+function SignedInStack() {
+    const { role } = useUser();
+    // Here, not on Live Putting, because a session keeps recording on every screen.
+    usePuttFeedback();
+    return (
+        <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="practice/setup" options={SLIDE_UP} />
+            <Stack.Screen name="practice/live" options={{ ...SLIDE_UP, gestureEnabled: false }} />
+            <Stack.Protected guard={role === 'coach'}>
+                <Stack.Screen name="students/[studentId]/index" />
+                <Stack.Screen name="students/[studentId]/new-plan" options={SLIDE_UP} />
+                <Stack.Screen name="students/[studentId]/sessions/[sessionId]" />
+            </Stack.Protected>
+        </Stack>
+    );
+}
+
+export default function SignedInLayout() {
+    const { account, lastSignOut } = useStore(useAppStores().auth.store);
+    if (!account) return <Redirect href={lastSignOut ? '/sign-in' : '/sign-up'} />;
+
+    return (
+        <AccountContext key={account.storage.userId} value={account}>
+            <QueryClientProvider client={account.queryClient}>
+                <BottomSheetModalProvider>
+                    <SignedInStack />
+                </BottomSheetModalProvider>
+            </QueryClientProvider>
+        </AccountContext>
+    );
+}

@@ -1,0 +1,1 @@
+export { MyCoachScreen as default } from '@/screens/my-coach';

@@ -1,0 +1,1 @@
+export { PairBallScreen as default } from '@/screens/pair-ball';

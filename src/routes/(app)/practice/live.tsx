@@ -1,0 +1,1 @@
+export { LivePuttingScreen as default } from '@/screens/live-putting';

@@ -1,0 +1,1 @@
+export { MeasureGreenScreen as default } from '@/screens/measure-green';

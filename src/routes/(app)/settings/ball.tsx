@@ -1,0 +1,1 @@
+export { BallSettingsScreen as default } from '@/screens/ball-settings';

@@ -1,0 +1,23 @@
+import { SyncFailedBanner, SyncPendingBanner } from '@/components/feedback/sync-banners';
+import { useSyncErrorCode, useSyncQueue } from '@/hooks/use-sync';
+import { t } from '@/locale';
+
+/** Pending changes show only once a sync has failed, so that a normal upload moves nothing. */
+export function SyncNotice() {
+    const { pendingEntries, failedEntries } = useSyncQueue();
+    const syncErrorCode = useSyncErrorCode();
+
+    if (failedEntries.length > 0) {
+        return (
+            <SyncFailedBanner message={t('sync.failedMessage', { count: failedEntries.length })} />
+        );
+    }
+    if (syncErrorCode && pendingEntries.length > 0) {
+        return (
+            <SyncPendingBanner
+                message={t('sync.pendingMessage', { count: pendingEntries.length })}
+            />
+        );
+    }
+    return null;
+}

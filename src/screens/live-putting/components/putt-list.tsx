@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useState } from 'react';
+
+import { GreenPlot } from '@/components/charts/green-plot';
+import { NO_SCROLL_ANCHOR } from '@/components/layout/card-list';
+import { PageContent, Toolbar } from '@/components/layout/scroll-body';
+import { Text } from '@/components/primitives/text';
+import { AveragesRow } from '@/components/sessions/putt-row';
+import { type Exercise, isDrillComplete, type Putt } from '@/domain';
+import { useAccount } from '@/hooks/use-account';
+import { useIsShortScreen } from '@/hooks/use-layout-size';
+import { useActivePutts } from '@/hooks/use-sessions';
+import { useUnits } from '@/hooks/use-user';
+import { t } from '@/locale';
+
+import { ActivePuttSheet } from './active-putt-sheet';
+import { SessionProgress } from './session-progress';
+import { SwipeablePuttRow } from './swipeable-putt-row';
+
+function ListHeader({ putts, exercise }: { putts: readonly Putt[]; exercise: Exercise }) {
+    const units = useUnits();
+    const plotHeight = useIsShortScreen() ? 150 : 214;
+    return (
+        <>
+            <Toolbar>
+                <GreenPlot
+                    putts={putts}
+                    targetDistanceM={exercise.targetDistanceM}
+                    emphasis="latestPutt"
+                    height={plotHeight}
+                />
+                <SessionProgress putts={putts} mode={exercise.mode} />
+            </Toolbar>
+            <AveragesRow putts={putts} units={units} />
+        </>
+    );
+}
+
+function NoPutts() {
+    return (
+        <PageContent>
+            <Text variant="caption" color="textSecondary" isCentered>
+                {t('live.emptyList')}
+            </Text>
+        </PageContent>
+    );
+}
+
+export function PuttList({ exercise }: { exercise: Exercise }) {
+    const { liveSession, storage } = useAccount();
+    // Deferred, so that the card shows a new putt without waiting for the plot and the list.
+    const putts = useDeferredValue(useActivePutts());
+    const units = useUnits();
+    const [selectedPuttId, setSelectedPuttId] = useState<string | null>(null);
+    const selectedPutt = putts.find((putt) => putt.id === selectedPuttId);
+
+    // If the putt cannot be restored, its sheet opens to say why.
+    const toggleExclusion = useCallback(
+        (puttId: string) => {
+            const previousPutt = storage.activePutts.findItem(puttId);
+            liveSession.toggleExclusion(puttId);
+            if (storage.activePutts.findItem(puttId) === previousPutt) setSelectedPuttId(puttId);
+        },
+        [liveSession, storage],
+    );
+
+    return (
+        <>
+            <FlashList
+                data={[...putts].reverse()}
+                keyExtractor={(putt) => putt.id}
+                renderItem={({ item: putt }) => (
+                    <SwipeablePuttRow
+                        putt={putt}
+                        units={units}
+                        onOpen={setSelectedPuttId}
+                        onToggle={toggleExclusion}
+                    />
+                )}
+                ListHeaderComponent={<ListHeader putts={putts} exercise={exercise} />}
+                ListEmptyComponent={NoPutts}
+                maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+            />
+            {selectedPutt && (
+                <ActivePuttSheet
+                    putt={selectedPutt}
+                    isDrillComplete={isDrillComplete(putts, exercise.mode)}
+                    onClose={() => setSelectedPuttId(null)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,75 @@
+import { memo, useRef } from 'react';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Icon } from '@/components/primitives/icon';
+import { Row } from '@/components/primitives/row';
+import { Text } from '@/components/primitives/text';
+import { PuttRow } from '@/components/sessions/putt-row';
+import type { Putt, Units } from '@/domain';
+import { t } from '@/locale';
+
+function SwipeAction({ isRestore }: { isRestore: boolean }) {
+    const color = isRestore ? 'onAccent' : 'white';
+    return (
+        <Row aria-hidden gap={6} style={styles.action(isRestore)}>
+            <Icon name={isRestore ? 'rotateCcw' : 'ban'} color={color} size={16} />
+            <Text variant="captionStrong" color={color}>
+                {t(isRestore ? 'putt.restore' : 'putt.mishit')}
+            </Text>
+        </Row>
+    );
+}
+
+export function formatToggleTitle(putt: Putt): string {
+    return t(putt.excluded ? 'putt.restorePutt' : 'putt.markMishit');
+}
+
+interface SwipeablePuttRowProps {
+    putt: Putt;
+    units: Units;
+    onOpen(puttId: string): void;
+    onToggle(puttId: string): void;
+}
+
+export const SwipeablePuttRow = memo(function SwipeablePuttRow({
+    putt,
+    units,
+    onOpen,
+    onToggle,
+}: SwipeablePuttRowProps) {
+    const swipeableRef = useRef<SwipeableMethods>(null);
+
+    function handleSwipe(): void {
+        swipeableRef.current?.close();
+        onToggle(putt.id);
+    }
+
+    // The key stops the list from recycling a half-open row onto another putt.
+    return (
+        <Swipeable
+            key={putt.id}
+            ref={swipeableRef}
+            overshootRight={false}
+            renderRightActions={() => <SwipeAction isRestore={putt.excluded} />}
+            onSwipeableWillOpen={handleSwipe}
+        >
+            <PuttRow
+                putt={putt}
+                units={units}
+                accessibilityActions={[{ name: 'toggleExclusion', label: formatToggleTitle(putt) }]}
+                onAccessibilityAction={() => onToggle(putt.id)}
+                onPress={() => onOpen(putt.id)}
+            />
+        </Swipeable>
+    );
+});
+
+const styles = StyleSheet.create((theme) => ({
+    action: (isRestore: boolean) => ({
+        minWidth: 108,
+        justifyContent: 'center',
+        paddingHorizontal: theme.spacing.gap,
+        backgroundColor: isRestore ? theme.colors.accent : theme.colors.danger,
+    }),
+}));

@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from '@/components/buttons/icon-button';
+import { AccentHeader } from '@/components/layout/accent-header';
+import { ScreenFrame } from '@/components/layout/screen-frame';
+import { TitleBar } from '@/components/layout/title-bar';
+import { Fill } from '@/components/primitives/row';
+import { NoActiveSession } from '@/components/sessions/no-active-session';
+import { goHome } from '@/helpers/navigation';
+import { useScreenAwake } from '@/hooks/use-screen-awake';
+import { useActiveSession } from '@/hooks/use-sessions';
+import { useUnits } from '@/hooks/use-user';
+import { useVoiceSetting } from '@/hooks/use-voice-setting';
+import { t } from '@/locale';
+
+import { LatestPuttCard } from './components/latest-putt-card';
+import { LiveControls } from './components/live-controls';
+import { LiveNotices } from './components/live-notices';
+import { PuttList } from './components/putt-list';
+import { useConnectionFeedback } from './hooks/use-connection-feedback';
+import { formatLiveTitle } from './lead-reading';
+
+function VoiceToggle() {
+    const { isVoiceEnabled, toggleVoice } = useVoiceSetting();
+    return (
+        <IconButton
+            role="switch"
+            aria-checked={isVoiceEnabled}
+            icon={isVoiceEnabled ? 'volume' : 'volumeX'}
+            label={t('profile.voiceFeedback')}
+            variant="secondaryOnAccent"
+            onPress={toggleVoice}
+        />
+    );
+}
+
+export function LivePuttingScreen() {
+    const session = useActiveSession();
+    const units = useUnits();
+    useScreenAwake();
+    useConnectionFeedback();
+    if (!session) return <NoActiveSession />;
+
+    return (
+        <ScreenFrame footer={<LiveControls session={session} />}>
+            <AccentHeader>
+                <TitleBar
+                    title={formatLiveTitle(session, units)}
+                    subtitle={session.studentName}
+                    color="onAccent"
+                    leading={
+                        <IconButton
+                            icon="chevronDown"
+                            label={t('live.minimize')}
+                            variant="secondaryOnAccent"
+                            onPress={goHome}
+                        />
+                    }
+                    trailing={<VoiceToggle />}
+                />
+                <LatestPuttCard exercise={session} />
+            </AccentHeader>
+            <Fill style={styles.body}>
+                <LiveNotices session={session} />
+                <PuttList exercise={session} />
+            </Fill>
+        </ScreenFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { paddingTop: 4 },
+});

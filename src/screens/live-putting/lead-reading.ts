@@ -1,0 +1,61 @@
+import {
+    calculatePaceDifferencePct,
+    type Exercise,
+    ON_LINE_LIMIT_DEG,
+    type Putt,
+    type SessionMode,
+    type Units,
+} from '@/domain';
+import {
+    formatLengthError,
+    formatPaceDifference,
+    formatTarget,
+    getStartLineQuantity,
+    type Quantity,
+} from '@/helpers/format-measurements';
+import { getPuttQuantities, type PuttReading } from '@/helpers/format-sessions';
+import { joinDetails } from '@/helpers/format-text';
+import { t } from '@/locale';
+
+/** The reading that each mode trains, which the card shows largest. */
+export const LEAD_READINGS: Record<SessionMode, PuttReading> = {
+    free: 'distance',
+    distance: 'distance',
+    startLine: 'startLine',
+    consistency: 'speed',
+};
+
+export function formatLiveTitle({ mode, targetDistanceM }: Exercise, units: Units): string {
+    if (targetDistanceM !== null)
+        return t('live.target', { target: formatTarget(targetDistanceM, units) });
+    if (mode === 'startLine') return t('live.target', { target: `±${ON_LINE_LIMIT_DEG}°` });
+    return t(mode === 'consistency' ? 'live.samePace' : 'modes.free');
+}
+
+export function getLeadQuantity(putt: Putt, mode: SessionMode, units: Units): Quantity {
+    if (mode === 'startLine') return getStartLineQuantity(putt.startLineDeg, 'sides');
+    return getPuttQuantities(putt, units)[LEAD_READINGS[mode]];
+}
+
+export function describeLeadReading(
+    putt: Putt,
+    earlierPutts: readonly Putt[],
+    { mode, targetDistanceM }: Exercise,
+    units: Units,
+): string {
+    if (putt.excluded) return t('live.notCounted');
+    if (targetDistanceM !== null) {
+        return joinDetails(
+            t('putt.distance'),
+            formatLengthError(putt.estDistanceM - targetDistanceM, units),
+        );
+    }
+    if (mode === 'startLine') {
+        return t(Math.abs(putt.startLineDeg) <= ON_LINE_LIMIT_DEG ? 'live.onLine' : 'live.offLine');
+    }
+    if (mode === 'consistency') {
+        const differencePct = calculatePaceDifferencePct(putt, earlierPutts);
+        return differencePct === null ? t('live.paceSet') : formatPaceDifference(differencePct);
+    }
+    return t('live.levelGreenEstimate');
+}

@@ -1,0 +1,127 @@
+import { range } from 'd3-array';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { BallIllustration } from '@/components/ball/ball-illustration';
+import { BallStatusLine } from '@/components/ball/ball-status-line';
+import { Button } from '@/components/buttons/button';
+import { IconButton } from '@/components/buttons/icon-button';
+import { CenteredMessage } from '@/components/feedback/empty-state';
+import { TextField } from '@/components/forms/text-field';
+import { FormBody } from '@/components/layout/scroll-body';
+import { StackScreen } from '@/components/layout/stack-screen';
+import { Row } from '@/components/primitives/row';
+import { Text } from '@/components/primitives/text';
+import { MEASUREMENT_PUTT_COUNT } from '@/domain';
+import { formatQuantity, getSpeedQuantity } from '@/helpers/format-measurements';
+import { openPairBall } from '@/helpers/navigation';
+import { useBall } from '@/hooks/use-ball';
+import { useIsShortScreen } from '@/hooks/use-layout-size';
+import { useUnits } from '@/hooks/use-user';
+import { t } from '@/locale';
+
+import type { GreenMeasurementForm, MeasurementControl } from '../hooks/use-green-measurement';
+
+interface RollFieldProps {
+    control: MeasurementControl;
+    rollIndex: number;
+    speedMs: number;
+    onRemove(): void;
+}
+
+function RollField({ control, rollIndex, speedMs, onRemove }: RollFieldProps) {
+    const units = useUnits();
+    const number = rollIndex + 1;
+    return (
+        <TextField
+            control={control}
+            name={`rolls.${rollIndex}.distance`}
+            label={t('measure.distanceLabel', { number, unit: t(`units.distance.${units}`) })}
+            placeholder={t('measure.distancePlaceholder')}
+            inputMode="decimal"
+            enterKeyHint="done"
+            trailing={
+                <Row gap={0}>
+                    <Text variant="caption" color="textSecondary">
+                        {formatQuantity(getSpeedQuantity(speedMs, units))}
+                    </Text>
+                    <IconButton
+                        icon="rotateCcw"
+                        label={t('measure.rollAgain', { number })}
+                        onPress={onRemove}
+                    />
+                </Row>
+            }
+        />
+    );
+}
+
+function AwaitedRoll({ number, isNext }: { number: number; isNext: boolean }) {
+    return (
+        <Row style={styles.awaitedRoll(isNext)}>
+            <Text variant="bodyStrong" color={isNext ? 'accentText' : 'textSecondary'}>
+                {t(isNext ? 'measure.rollNow' : 'putt.title', { number })}
+            </Text>
+        </Row>
+    );
+}
+
+export function RollsStep({ control, rolls, removeRoll, calculateResult }: GreenMeasurementForm) {
+    const { isConnected } = useBall();
+    const isShortScreen = useIsShortScreen();
+    const hasAllRolls = rolls.length === MEASUREMENT_PUTT_COUNT;
+
+    const footer = (
+        <>
+            <BallStatusLine />
+            {isConnected || hasAllRolls ? (
+                <Button
+                    title={t('measure.calculate')}
+                    isDisabled={!hasAllRolls}
+                    onPress={calculateResult}
+                />
+            ) : (
+                <Button title={t('setup.pairToStart')} icon="bluetooth" onPress={openPairBall} />
+            )}
+        </>
+    );
+    return (
+        <StackScreen title={t('measure.title')} footer={footer}>
+            <FormBody>
+                {!isShortScreen && (
+                    <BallIllustration size={150} isPulsing={isConnected && !hasAllRolls} />
+                )}
+                <CenteredMessage
+                    title={t('measure.instructionTitle')}
+                    message={t('measure.instructions')}
+                />
+                {rolls.map(({ id, speedMs }, rollIndex) => (
+                    <RollField
+                        key={id}
+                        control={control}
+                        rollIndex={rollIndex}
+                        speedMs={speedMs}
+                        onRemove={() => removeRoll(rollIndex)}
+                    />
+                ))}
+                {range(rolls.length, MEASUREMENT_PUTT_COUNT).map((rollIndex) => (
+                    <AwaitedRoll
+                        key={rollIndex}
+                        number={rollIndex + 1}
+                        isNext={isConnected && rollIndex === rolls.length}
+                    />
+                ))}
+            </FormBody>
+        </StackScreen>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    awaitedRoll: (isNext: boolean) => ({
+        minHeight: 60,
+        paddingHorizontal: theme.spacing.card,
+        borderRadius: theme.radii.field,
+        borderWidth: 1,
+        borderStyle: 'dashed',
+        borderColor: isNext ? theme.colors.accentText : theme.colors.border,
+    }),
+}));

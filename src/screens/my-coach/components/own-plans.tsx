@@ -1,0 +1,55 @@
+import { Button } from '@/components/buttons/button';
+import { PlanCard } from '@/components/coaching/plan-card';
+import { DoneMark, PlanItemRow } from '@/components/coaching/plan-item-row';
+import { SectionHeader } from '@/components/layout/section-header';
+import { Touchable } from '@/components/primitives/touchable';
+import { updatePlanItem } from '@/crud/plans';
+import type { Plan, PlanItem } from '@/domain';
+import { formatExercise } from '@/helpers/format-sessions';
+import { startPlanItem } from '@/helpers/navigation';
+import { useAccount } from '@/hooks/use-account';
+import { useUnits } from '@/hooks/use-user';
+import { t } from '@/locale';
+
+function OwnPlanItem({ item }: { item: PlanItem }) {
+    const account = useAccount();
+    const drill = formatExercise(item, useUnits());
+    const checkbox = (
+        <Touchable
+            role="checkbox"
+            aria-checked={item.done}
+            label={t('plans.markDone', { drill })}
+            onPress={() => updatePlanItem(account, item.id, !item.done)}
+        >
+            <DoneMark isDone={item.done} />
+        </Touchable>
+    );
+    return (
+        <PlanItemRow item={item} mark={checkbox}>
+            {!item.done && (
+                <Button
+                    title={t('plans.start')}
+                    label={t('plans.startItem', { drill })}
+                    isCompact
+                    onPress={() => startPlanItem(item)}
+                />
+            )}
+        </PlanItemRow>
+    );
+}
+
+export function OwnPlans({ plans }: { plans: Plan[] }) {
+    if (plans.length === 0) return null;
+    return (
+        <>
+            <SectionHeader title={t('plans.title')} />
+            {plans.map((plan) => (
+                <PlanCard
+                    key={plan.id}
+                    plan={plan}
+                    renderItem={(item) => <OwnPlanItem item={item} />}
+                />
+            ))}
+        </>
+    );
+}

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { EmptyState } from '@/components/feedback/empty-state';
+import { InlineQueryPlaceholder } from '@/components/feedback/query-placeholder';
+import { ScrollBody } from '@/components/layout/scroll-body';
+import { StackScreen } from '@/components/layout/stack-screen';
+import { useAccount } from '@/hooks/use-account';
+import { usePlans } from '@/hooks/use-plans';
+import { useSyncOnFocus } from '@/hooks/use-sync';
+import { t } from '@/locale';
+
+import { CoachCard } from './components/coach-card';
+import { OwnPlans } from './components/own-plans';
+import { RedeemForm } from './components/redeem-form';
+
+export function MyCoachScreen() {
+    const linksQuery = useQuery(useAccount().queries.coachLinks);
+    const plans = usePlans();
+    useSyncOnFocus();
+
+    if (linksQuery.data?.length === 0) {
+        return (
+            <RedeemForm>
+                <OwnPlans plans={plans} />
+            </RedeemForm>
+        );
+    }
+
+    const link = linksQuery.data?.[0];
+    return (
+        <StackScreen title={t('myCoach.title')}>
+            <ScrollBody>
+                {link ? <CoachCard link={link} /> : <InlineQueryPlaceholder query={linksQuery} />}
+                <OwnPlans plans={plans} />
+                {link && plans.length === 0 && (
+                    <EmptyState
+                        icon="clipboardList"
+                        title={t('plans.emptyTitle')}
+                        message={t('myCoach.noPlansMessage')}
+                    />
+                )}
+            </ScrollBody>
+        </StackScreen>
+    );
+}

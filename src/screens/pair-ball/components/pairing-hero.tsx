@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { BallIllustration } from '@/components/ball/ball-illustration';
+import { CenteredMessage, EmptyState } from '@/components/feedback/empty-state';
+import type { IconName } from '@/components/primitives/icons';
+import { useIsShortScreen } from '@/hooks/use-layout-size';
+import { t } from '@/locale';
+
+import type { PairingStatus } from '../hooks/use-pairing';
+
+/** The statuses in which no ball can be listed. */
+const OBSTACLE_ICONS: Partial<Record<PairingStatus, IconName>> = {
+    permissionDenied: 'lock',
+    bluetoothOff: 'bluetoothOff',
+    unsupported: 'ban',
+    locationOff: 'mapPinOff',
+    finished: 'search',
+    failed: 'circleAlert',
+};
+
+export function PairingHero({
+    status,
+    remainingSeconds,
+}: {
+    status: PairingStatus;
+    remainingSeconds: number;
+}) {
+    const isShortScreen = useIsShortScreen();
+    const title = t(`pairing.${status}.title`);
+    const message = t(`pairing.${status}.message`, { seconds: remainingSeconds });
+    const obstacleIcon = OBSTACLE_ICONS[status];
+    if (obstacleIcon) return <EmptyState icon={obstacleIcon} title={title} message={message} />;
+
+    return (
+        <View style={styles.hero}>
+            <BallIllustration
+                size={isShortScreen ? 130 : 234}
+                isPulsing={status === 'scanning' || status === 'connecting'}
+            />
+            <CenteredMessage title={title} message={message} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    hero: { gap: theme.spacing.card, paddingVertical: theme.spacing.page },
+}));

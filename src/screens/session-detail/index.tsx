@@ -1,0 +1,54 @@
+import { EmptyState } from '@/components/feedback/empty-state';
+import { SyncFailedBanner, SyncPendingBanner } from '@/components/feedback/sync-banners';
+import { StackScreen } from '@/components/layout/stack-screen';
+import { SavedSession } from '@/components/sessions/saved-session';
+import { SessionNotFound } from '@/components/sessions/session-not-found';
+import { readSessionPutts } from '@/crud/sessions';
+import { formatErrorCode } from '@/helpers/error-message';
+import { formatDateAndTime } from '@/helpers/format-dates';
+import { openSessionSetup } from '@/helpers/navigation';
+import { useAccount } from '@/hooks/use-account';
+import { useSessions } from '@/hooks/use-sessions';
+import { useSessionQueueEntry } from '@/hooks/use-sync';
+import { t } from '@/locale';
+
+import { SessionActions } from './components/session-actions';
+
+function SyncBanner({ sessionId }: { sessionId: string }) {
+    const queueEntry = useSessionQueueEntry(sessionId);
+    if (!queueEntry) return null;
+    if (queueEntry.errorCode)
+        return <SyncFailedBanner message={formatErrorCode(queueEntry.errorCode)} />;
+    return <SyncPendingBanner message={t('sync.pendingSession')} />;
+}
+
+export function SessionDetailScreen({ sessionId }: { sessionId: string }) {
+    const account = useAccount();
+    const sessions = useSessions();
+    const session = sessions.find(({ id }) => id === sessionId);
+    if (!session) return <SessionNotFound />;
+
+    const putts = readSessionPutts(account, session.id);
+    return (
+        <StackScreen
+            title={formatDateAndTime(session.startedAt)}
+            footer={<SessionActions session={session} />}
+        >
+            {putts.length > 0 ? (
+                <SavedSession
+                    session={session}
+                    putts={putts}
+                    golferSessions={sessions}
+                    banner={<SyncBanner sessionId={sessionId} />}
+                    onOpenDrill={openSessionSetup}
+                />
+            ) : (
+                <EmptyState
+                    icon="cloudDownload"
+                    title={t('requestFailed')}
+                    message={t('sessionDetail.puttsUnavailable')}
+                />
+            )}
+        </StackScreen>
+    );
+}

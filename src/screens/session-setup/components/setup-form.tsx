@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useController, useWatch } from 'react-hook-form';
+
+import { BallStatusLine } from '@/components/ball/ball-status-line';
+import { Button } from '@/components/buttons/button';
+import { Banner } from '@/components/feedback/banner';
+import { SegmentedControl } from '@/components/forms/segmented-control';
+import { TextField } from '@/components/forms/text-field';
+import { FormBody } from '@/components/layout/scroll-body';
+import { StackScreen } from '@/components/layout/stack-screen';
+import { UnsavedChangesGuard } from '@/components/overlays/unsaved-changes-guard';
+import { SURFACE_OPTIONS } from '@/components/sessions/session-options';
+import { formatRounds } from '@/helpers/format-plans';
+import { joinDetails } from '@/helpers/format-text';
+import { openPairBall } from '@/helpers/navigation';
+import { useBall } from '@/hooks/use-ball';
+import { useUser } from '@/hooks/use-user';
+import { t } from '@/locale';
+
+import { GolferField } from './golfer-field';
+import { ModeField } from './mode-field';
+import { NumbersCard } from './numbers-card';
+import { useSetupForm } from '../hooks/use-setup-form';
+
+export function SetupForm() {
+    const { role } = useUser();
+    const { isConnected } = useBall();
+    const { control, planItem, submitForm } = useSetupForm();
+    const surfaceField = useController({ control, name: 'surface' }).field;
+    const note = useWatch({ control, name: 'note' });
+
+    const footer = (
+        <>
+            <BallStatusLine />
+            {isConnected ? (
+                <Button title={t('setup.start')} onPress={submitForm} />
+            ) : (
+                <Button title={t('setup.pairToStart')} icon="bluetooth" onPress={openPairBall} />
+            )}
+        </>
+    );
+    return (
+        <StackScreen title={t('setup.title')} isEditor footer={footer}>
+            <FormBody>
+                {planItem && (
+                    <Banner
+                        tone="success"
+                        icon="clipboardList"
+                        title={joinDetails(t('setup.fromPlan'), formatRounds(planItem))}
+                        message={t('setup.planRound')}
+                    />
+                )}
+                {role === 'coach' && <GolferField control={control} />}
+                <ModeField control={control} />
+                <NumbersCard
+                    control={control}
+                    onMeasureGreen={() => router.navigate('/practice/measure-green')}
+                />
+                <SegmentedControl
+                    label={t('setup.surface')}
+                    options={SURFACE_OPTIONS}
+                    selectedValue={surfaceField.value}
+                    onSelect={surfaceField.onChange}
+                />
+                <TextField
+                    control={control}
+                    name="note"
+                    label={t('setup.note')}
+                    placeholder={t('setup.notePlaceholder')}
+                    multiline
+                />
+            </FormBody>
+            <UnsavedChangesGuard hasChanges={note.trim() !== ''} />
+        </StackScreen>
+    );
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { convertToDisplayDistance, getDefaultTargetM, type PlanItem } from '@/domain';
+import { measuredStimps } from '@/helpers/navigation';
+import { parseDecimal } from '@/helpers/number-input';
+import { useAccount } from '@/hooks/use-account';
+import { usePlans } from '@/hooks/use-plans';
+import { useUnits } from '@/hooks/use-user';
+
+import { createSetupSchema, type SetupControl } from '../setup-schema';
+import { useSetupPrefill } from './use-setup-prefill';
+
+interface SetupForm {
+    control: SetupControl;
+    /** The item that the session counts toward; none once its drill, target or golfer changes. */
+    planItem: PlanItem | undefined;
+    submitForm(): void;
+}
+
+export function useSetupForm(): SetupForm {
+    const { storage, liveSession } = useAccount();
+    const units = useUnits();
+    const prefill = useSetupPrefill();
+    const prefilledTargetM = prefill.targetDistanceM ?? getDefaultTargetM(units);
+    const prefilledTarget = convertToDisplayDistance(prefilledTargetM, units);
+    const { stimp, surface } = storage.lastGreen.getValue();
+
+    const { control, handleSubmit, setValue } = useForm({
+        resolver: zodResolver(createSetupSchema(units, prefilledTargetM)),
+        mode: 'onTouched',
+        defaultValues: {
+            student:
+                storage.students.getValue()?.find(({ id }) => id === prefill.studentId) ?? null,
+            mode: prefill.mode,
+            targetDistanceM: String(prefilledTarget),
+            stimp: String(stimp),
+            surface,
+            note: '',
+        },
+    });
+
+    useEffect(
+        () =>
+            measuredStimps.addListener((value) =>
+                setValue('stimp', String(value), { shouldValidate: true }),
+            ),
+        [setValue],
+    );
+
+    const [student, mode, target] = useWatch({
+        control,
+        name: ['student', 'mode', 'targetDistanceM'],
+    });
+    const isAsPrefilled =
+        student === null &&
+        mode === prefill.mode &&
+        (mode !== 'distance' || parseDecimal(target) === prefilledTarget);
+    const planItems = usePlans().flatMap((plan) => plan.items);
+    const planItem = isAsPrefilled
+        ? planItems.find(({ id }) => id === prefill.planItemId)
+        : undefined;
+
+    const submitForm = handleSubmit(({ student: golfer, ...setup }) =>
+        liveSession.startSession({
+            ...setup,
+            golferId: golfer?.id ?? storage.userId,
+            studentName: golfer?.displayName ?? null,
+            planItemId: planItem?.id ?? null,
+        }),
+    );
+    return { control, planItem, submitForm };
+}
