@@ -35,7 +35,7 @@ async def get_limiters(request: Request) -> FailureLimiters:
 
 
 async def acquire_hashing_slot(request: Request) -> AsyncIterator[None]:
-    """Bound Argon2's memory. Waiting on the event loop leaves the threads to other requests."""
+    """Queue on the event loop, so that a burst of sign-ins cannot occupy every request thread."""
     async with get_context(request).hashing_semaphore:
         yield
 

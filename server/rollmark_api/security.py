@@ -1,6 +1,7 @@
 import hashlib
 import secrets
 import unicodedata
+from concurrent.futures import ThreadPoolExecutor
 
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
@@ -9,6 +10,9 @@ MAX_CONCURRENT_HASHES = 2
 ARGON2_MEMORY_KIB = 19 * 1024
 
 PASSWORD_HASHER = PasswordHasher(time_cost=2, memory_cost=ARGON2_MEMORY_KIB, parallelism=1)
+# The C allocator keeps Argon2's freed buffer for each thread that has hashed. On the request
+# threads that adds up to hundreds of MiB, so hashing has threads of its own.
+HASHING_EXECUTOR = ThreadPoolExecutor(max_workers=MAX_CONCURRENT_HASHES)
 
 
 def normalize_password(password: str) -> str:
@@ -17,12 +21,13 @@ def normalize_password(password: str) -> str:
 
 
 def hash_password(password: str) -> str:
-    return PASSWORD_HASHER.hash(normalize_password(password))
+    return HASHING_EXECUTOR.submit(PASSWORD_HASHER.hash, normalize_password(password)).result()
 
 
 def verify_password(password_hash: str, password: str) -> bool:
+    candidate = normalize_password(password)
     try:
-        return PASSWORD_HASHER.verify(password_hash, normalize_password(password))
+        return HASHING_EXECUTOR.submit(PASSWORD_HASHER.verify, password_hash, candidate).result()
     except VerifyMismatchError:
         return False
 
