@@ -33,7 +33,6 @@ export function SimulatorBar({ simulator }: PanelProps) {
                     label="Simulator controls"
                     aria-expanded={isExpanded}
                     icon={isExpanded ? 'x' : 'slidersHorizontal'}
-                    variant="plain"
                     onPress={() => setIsExpanded(!isExpanded)}
                 />
             </Row>
