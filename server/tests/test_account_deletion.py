@@ -2,6 +2,7 @@ import pytest
 
 from rollmark_api.orm import Base
 from tests.support.api import (
+    UserClient,
     create_plan,
     download_changes,
     download_sessions,
@@ -9,11 +10,12 @@ from tests.support.api import (
     list_ids,
     list_plans,
     list_students,
+    post_sign_up,
     store_session,
     sync_ball,
 )
 from tests.support.database import dump_database, execute_sql
-from tests.support.payloads import build_ball, build_sign_up, generate_id
+from tests.support.payloads import build_ball, generate_id
 
 
 def list_populated_tables(database_path):
@@ -47,10 +49,10 @@ def test_no_row_refers_to_deleted_user(populated_database_path, request, client_
 
 
 def test_deleting_every_account_empties_every_table(
-    populated_database_path, golfer_client, coach_client
+    populated_database_path, app, sign_up_responses
 ):
-    golfer_client.delete("/me")
-    coach_client.delete("/me")
+    for sign_up_response in sign_up_responses.values():
+        UserClient(app, sign_up_response).delete("/me")
 
     assert list_populated_tables(populated_database_path) == set()
 
@@ -64,7 +66,7 @@ def test_token_of_deleted_account_is_unauthorized(golfer_client):
 def test_email_of_deleted_account_can_sign_up_again(client, golfer_client):
     golfer_client.delete("/me")
 
-    response = client.post("/auth/signup", json=build_sign_up(email=golfer_client.email))
+    response = post_sign_up(client, email=golfer_client.email)
 
     assert response.status_code == 201
 

@@ -102,4 +102,5 @@ def test_login_deletes_expired_tokens(golfer_client, clock, database_path):
 
     log_in_again(golfer_client)
 
-    assert execute_sql(database_path, "SELECT count(*) FROM auth_tokens") == [(1,)]
+    query = f"SELECT count(*) FROM auth_tokens WHERE user_id = '{golfer_client.user_id}'"
+    assert execute_sql(database_path, query) == [(1,)]

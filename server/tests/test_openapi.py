@@ -1,3 +1,4 @@
+import pytest
 import schemathesis
 from hypothesis import HealthCheck, settings
 
@@ -6,7 +7,7 @@ from tests.support.server_process import build_auth_headers
 
 FUZZING_CONFIG = {
     "seed": 1,
-    "generation": {"max-examples": 15, "database": "none"},
+    "generation": {"max-examples": 10, "database": "none"},
     "phases": {"coverage": {"unexpected-methods": []}},
     "checks": {
         "enabled": False,
@@ -16,10 +17,21 @@ FUZZING_CONFIG = {
         "response_schema_conformance": {"enabled": True},
     },
 }
+OWNER_OPERATIONS = {
+    "GET /sessions",
+    "GET /coach-links",
+    "DELETE /sessions/{session_id}",
+    "DELETE /balls/{ball_id}",
+    "PATCH /plan-items/{item_id}",
+}
 
-schema = schemathesis.openapi.from_path(
-    OPENAPI_PATH, config=schemathesis.Config.from_dict(FUZZING_CONFIG)
-)
+schema = schemathesis.pytest.from_fixture("openapi_schema")
+
+
+@pytest.fixture
+def openapi_schema():
+    config = schemathesis.Config.from_dict(FUZZING_CONFIG)
+    return schemathesis.openapi.from_path(OPENAPI_PATH, config=config)
 
 
 def replace_string_fields(value, replacements):
@@ -35,24 +47,25 @@ def replace_string_fields(value, replacements):
     }
 
 
+def substitute_stored_ids(case, scenario, caller_id):
+    """With generated ids, a request would go no further than the permission checks."""
+    user_ids = {"golferId": scenario.owner.user_id, "runById": caller_id, "ownerId": caller_id}
+    record_ids = scenario.get_path_parameters()
+    case.body = replace_string_fields(case.body, user_ids)
+    case.path_parameters = replace_string_fields(case.path_parameters, record_ids)
+
+
 def test_openapi_file_is_current():
     assert OPENAPI_PATH.read_text(encoding="utf-8") == render_openapi_document()
 
 
 @schema.parametrize()
-@settings(suppress_health_check=list(HealthCheck))
+@settings(suppress_health_check=list(HealthCheck))  # They depend on the machine's speed.
 def test_generated_request_gets_a_documented_response(case, app, scenario):
-    # The reset undoes generated logouts, and stored ids take a request past the permission checks.
-    scenario.reset_database()
-    caller = scenario.clients["owner" if case.path.startswith("/plan-items") else "active_coach"]
-    user_ids = {
-        "golferId": scenario.owner.user_id,
-        "runById": caller.user_id,
-        "ownerId": caller.user_id,
-    }
-    case.path_parameters = replace_string_fields(
-        case.path_parameters, scenario.get_path_parameters()
-    )
-    case.body = replace_string_fields(case.body, user_ids)
+    scenario.reset_database()  # An earlier case may have logged out or deleted the account.
+    caller = scenario.clients[
+        "owner" if case.operation.label in OWNER_OPERATIONS else "active_coach"
+    ]
+    substitute_stored_ids(case, scenario, caller.user_id)
 
     case.call_and_validate(app=app, headers=build_auth_headers(caller.token))

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.api import post_login
+from tests.support.api import post_login, post_sign_up
 from tests.support.database import execute_sql
 from tests.support.payloads import PASSWORD, build_sign_up
 from tests.support.server_process import build_auth_headers, run_server
@@ -35,7 +35,7 @@ def test_error_body_contains_no_token(golfer_client):
 def test_server_log_contains_no_credentials(database_path):
     with run_server(database_path) as server:
         client = server.client
-        account = client.post("/auth/signup", json=build_sign_up()).json()
+        account = post_sign_up(client).json()
         client.get("/me", headers=build_auth_headers(account["token"]))
         client.post("/auth/signup", json={"password": PASSWORD})
         post_login(client, "unknown@example.com")
@@ -44,7 +44,7 @@ def test_server_log_contains_no_credentials(database_path):
             database_path,
             "CREATE TRIGGER fail AFTER INSERT ON users BEGIN DELETE FROM missing; END",
         )
-        client.post("/auth/signup", json=build_sign_up())
+        post_sign_up(client)
 
     log_text = server.log_path.read_text()
 

@@ -2,15 +2,13 @@ from unittest.mock import ANY
 
 import pytest
 
-from tests.support.api import get_error, sign_up_user
+from tests.support.api import get_error, post_sign_up, sign_up_user
 from tests.support.database import dump_database
-from tests.support.payloads import PASSWORD, build_sign_up
+from tests.support.payloads import PASSWORD
 
 
 def test_sign_up_returns_token_and_user(client):
-    body = build_sign_up(email="ada@example.com", displayName="Ada", role="coach")
-
-    response = client.post("/auth/signup", json=body)
+    response = post_sign_up(client, email="ada@example.com", displayName="Ada", role="coach")
 
     assert response.status_code == 201
     assert response.json() == {
@@ -44,7 +42,7 @@ def test_sign_up_stores_normalized_field(client, field_name, value, expected_val
 
 @pytest.mark.parametrize("password_length", [8, 128])
 def test_sign_up_accepts_password_at_length_limit(client, password_length):
-    response = client.post("/auth/signup", json=build_sign_up(password="x" * password_length))
+    response = post_sign_up(client, password="x" * password_length)
 
     assert response.status_code == 201
 
@@ -63,14 +61,14 @@ def test_sign_up_accepts_password_at_length_limit(client, password_length):
     ],
 )
 def test_sign_up_names_invalid_field(client, field_name, value):
-    response = client.post("/auth/signup", json=build_sign_up(**{field_name: value}))
+    response = post_sign_up(client, **{field_name: value})
 
     assert get_error(response) == (422, "validation_failed")
     assert response.json()["message"].startswith(f"body.{field_name}: ")
 
 
 def test_sign_up_rejects_taken_email_in_another_case(client, golfer_client):
-    response = client.post("/auth/signup", json=build_sign_up(email="GOLFER@example.com"))
+    response = post_sign_up(client, email="GOLFER@example.com")
 
     assert get_error(response) == (409, "email_taken")
 

@@ -25,8 +25,12 @@ class UserClient(TestClient):
         self.email = body["user"]["email"]
 
 
+def post_sign_up(client, **overrides):
+    return client.post("/auth/signup", json=build_sign_up(**overrides))
+
+
 def sign_up_user(client, **overrides):
-    return UserClient(client.app, client.post("/auth/signup", json=build_sign_up(**overrides)))
+    return UserClient(client.app, post_sign_up(client, **overrides))
 
 
 def post_login(client, email, password=PASSWORD):
