@@ -47,7 +47,7 @@ export function ExactPuttForm({ simulator }: PanelProps) {
                 <TextField
                     control={control}
                     name="startLineDeg"
-                    label="Start line, ° right"
+                    label="Line, ° right"
                     // The decimal keypad of iOS has no minus sign.
                     keyboardType="numbers-and-punctuation"
                     {...createSubmitKeyProps(rollPutt)}

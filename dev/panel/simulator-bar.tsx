@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { IconButton } from '@/components/buttons/icon-button';
 import { Chip } from '@/components/forms/chip';
+import { PILL_GAP } from '@/components/primitives/pill';
 import { Fill, Row } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
 
@@ -17,7 +17,7 @@ export function SimulatorBar({ simulator }: PanelProps) {
     const insets = useSafeAreaInsets();
     return (
         <View role="complementary" aria-label="Simulator" style={styles.bar(insets.top)}>
-            <Row gap={4} style={styles.header}>
+            <Row gap={PILL_GAP} style={styles.header}>
                 <Fill>
                     <Text variant="captionStrong" color="textSecondary">
                         Simulator
@@ -29,9 +29,9 @@ export function SimulatorBar({ simulator }: PanelProps) {
                     icon="play"
                     onPress={() => simulator.rollRealisticPutt()}
                 />
-                <IconButton
-                    label="Simulator controls"
-                    aria-expanded={isExpanded}
+                <Chip
+                    title={isExpanded ? 'Close' : 'More'}
+                    label={isExpanded ? 'Hide simulator controls' : 'Show simulator controls'}
                     icon={isExpanded ? 'x' : 'slidersHorizontal'}
                     onPress={() => setIsExpanded(!isExpanded)}
                 />
@@ -54,11 +54,7 @@ const styles = StyleSheet.create((theme) => ({
         borderBottomWidth: 1,
         borderColor: theme.colors.border,
     }),
-    header: {
-        paddingLeft: theme.spacing.card,
-        paddingRight: theme.spacing.smallGap,
-        paddingVertical: 2,
-    },
+    header: { paddingHorizontal: theme.spacing.page, paddingVertical: 2 },
     controls: {
         gap: theme.spacing.gap,
         paddingHorizontal: theme.spacing.page,
