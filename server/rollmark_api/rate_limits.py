@@ -3,17 +3,18 @@ from contextlib import contextmanager
 
 import limits
 from limits.storage import MemoryStorage
-from limits.strategies import MovingWindowRateLimiter
+from limits.strategies import FixedWindowRateLimiter
 
 from rollmark_api.errors import ApiError, ErrorCode
 
 
 class FailureLimiter:
-    """Counts failed attempts per key, in the memory of this process."""
+    """Counts failures per key in this process's memory. A window starts at its first failure."""
 
     def __init__(self, rate: str) -> None:
         self._rate = limits.parse(rate)
-        self._limiter = MovingWindowRateLimiter(MemoryStorage())
+        # MemoryStorage evicts the keys of expired fixed windows, but not those of moving ones.
+        self._limiter = FixedWindowRateLimiter(MemoryStorage())
 
     @contextmanager
     def limit_attempt(self, *key: str) -> Iterator[None]:
