@@ -31,7 +31,7 @@ def format_timestamp(timestamp: datetime) -> str:
 
 Timestamp = Annotated[
     AwareDatetime,
-    Field(ge=MIN_TIMESTAMP, le=MAX_TIMESTAMP),
+    Field(ge=MIN_TIMESTAMP, lt=MAX_TIMESTAMP),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

@@ -59,13 +59,13 @@ def test_openapi_file_is_current():
     assert OPENAPI_PATH.read_text(encoding="utf-8") == render_openapi_document()
 
 
+# Health checks would fail on a slow machine and on the fixtures that all cases share.
 @schema.parametrize()
-@settings(suppress_health_check=list(HealthCheck))  # They depend on the machine's speed.
+@settings(suppress_health_check=list(HealthCheck))
 def test_generated_request_gets_a_documented_response(case, app, scenario):
     scenario.reset_database()  # An earlier case may have logged out or deleted the account.
-    caller = scenario.clients[
-        "owner" if case.operation.label in OWNER_OPERATIONS else "active_coach"
-    ]
+    caller_name = "owner" if case.operation.label in OWNER_OPERATIONS else "active_coach"
+    caller = scenario.clients[caller_name]
     substitute_stored_ids(case, scenario, caller.user_id)
 
     case.call_and_validate(app=app, headers=build_auth_headers(caller.token))

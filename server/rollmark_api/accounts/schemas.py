@@ -18,7 +18,7 @@ DisplayName = Annotated[
     StringConstraints(strip_whitespace=True, min_length=1, max_length=80, pattern=NO_NUL_PATTERN),
 ]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=MAX_PASSWORD_LENGTH)]
-# No minimum: a short attempt gets the same answer as any other wrong password.
+# No minimum: a short attempt is a wrong password, not a validation error.
 PasswordAttempt = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH)]
 
 

@@ -19,7 +19,7 @@ PlanTitle = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=120, pattern=NO_NUL_PATTERN),
 ]
-DueDate = Annotated[date, Field(ge=MIN_TIMESTAMP.date(), le=MAX_TIMESTAMP.date())]
+DueDate = Annotated[date, Field(ge=MIN_TIMESTAMP.date(), lt=MAX_TIMESTAMP.date())]
 
 
 class PlanItemCreate(ApiModel):

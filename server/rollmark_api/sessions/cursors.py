@@ -5,6 +5,7 @@ from datetime import datetime
 from rollmark_api.clock import convert_from_epoch_ms, convert_to_epoch_ms
 from rollmark_api.schemas import UUID_PATTERN
 
+# The digit counts keep a revision within 64 bits and a timestamp within the range of datetime.
 REVISION_CURSOR_PATTERN = f"^([0-9]{{1,15}}_{UUID_PATTERN})?$"
 HISTORY_CURSOR_PATTERN = f"^((-[0-9]{{1,13}}|[0-9]{{1,14}})_{UUID_PATTERN})?$"
 
