@@ -26,7 +26,7 @@ export function formatDecimal(value: number, decimalCount: number): string {
 }
 
 export function formatPercent(percent: number): string {
-    return `${formatDecimal(percent, Math.abs(percent) < 100 ? 1 : 0)}%`;
+    return `${formatDecimal(percent, Math.abs(roundHalfUp(percent, 1)) < 100 ? 1 : 0)}%`;
 }
 
 export function formatAngle(angleDeg: number): string {
@@ -88,6 +88,8 @@ export function getStartLineQuantity(
     return { value, unit: side ? t(`${sideStyle}.${side}`) : undefined };
 }
 
+const SMALL_UNITS_PER_DISTANCE_UNIT: Record<Units, number> = { metric: 100, imperial: 12 };
+
 interface RoundedGap {
     amount: number;
     scale: 'distance' | 'smallDistance';
@@ -95,12 +97,10 @@ interface RoundedGap {
 
 /** Uses centimetres below a metre, and inches below a foot. */
 export function roundGap(gapM: number, units: Units): RoundedGap {
-    const distance = convertFromMeters(Math.abs(gapM), units);
-    if (distance >= 1) return { amount: roundHalfUp(distance, 1), scale: 'distance' };
-    return {
-        amount: roundHalfUp(convertToSmallUnit(Math.abs(gapM), units)),
-        scale: 'smallDistance',
-    };
+    const lengthM = Math.abs(gapM);
+    const amount = roundHalfUp(convertToSmallUnit(lengthM, units));
+    if (amount < SMALL_UNITS_PER_DISTANCE_UNIT[units]) return { amount, scale: 'smallDistance' };
+    return { amount: roundHalfUp(convertFromMeters(lengthM, units), 1), scale: 'distance' };
 }
 
 export function formatGap(gapM: number, units: Units): string {

@@ -11,12 +11,14 @@ export function getInitials(displayName: string): string {
     return (firstInitial + (otherInitials.at(-1) ?? '')).toUpperCase();
 }
 
+/** iOS types a curly apostrophe, and Android a straight one. */
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'‘’]/g;
+
 function normalizeForSearch(text: string): string {
-    const textWithoutAccents = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-    return textWithoutAccents.toLowerCase();
+    return text.normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, '').toLowerCase();
 }
 
-/** Ignores case, accents, extra spaces and word order. */
+/** Ignores case, accents, apostrophes, extra spaces and word order. */
 export function matchesSearch(text: string, search: string): boolean {
     const normalizedText = normalizeForSearch(text);
     return splitWords(normalizeForSearch(search)).every((word) => normalizedText.includes(word));
