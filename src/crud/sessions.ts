@@ -3,9 +3,6 @@ import { getSessionRecordKey } from '@/storage/queue-entry';
 
 import type { LocalData } from './local-data';
 
-/** The server rejects a session whose note has one, and a saved note cannot be edited. */
-const NUL_OR_LONE_SURROGATE_PATTERN = /[\0\p{Cs}]/gu;
-
 /** The session goes first. Putts without a session are removed before the next one starts. */
 export function removeActiveSession({ storage }: LocalData): void {
     storage.activeSession.resetValue();
@@ -26,11 +23,10 @@ export function saveActiveSession(localData: LocalData): void {
     if (summary.puttCount === 0) throw new Error('puttCount must be at least 1, received 0');
 
     const endedAt = putts.at(-1)?.at ?? session.startedAt;
-    const note = session.note.replace(NUL_OR_LONE_SURROGATE_PATTERN, '');
     const runById = storage.userId;
     syncQueue.enqueueChange({
         entity: 'session',
-        payload: { ...session, ...summary, note, runById, endedAt, status: 'saved', putts },
+        payload: { ...session, ...summary, runById, endedAt, status: 'saved', putts },
         studentName,
     });
     removeActiveSession(localData);
