@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
-const SHORT_SCREEN_HEIGHT = 700;
+const SMALL_SCREEN_HEIGHT = 700;
 
 interface LayoutSize {
     width: number;
@@ -15,7 +15,7 @@ export function useLayoutSize(): LayoutSize {
     return { width, height, onLayout: (event) => setSize(event.nativeEvent.layout) };
 }
 
-/** Illustrations and display type shrink on a short screen, so that the content stays in view. */
-export function useIsShortScreen(): boolean {
-    return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+/** Illustrations and display type shrink on a small screen, so that the content stays in view. */
+export function useIsSmallScreen(): boolean {
+    return useWindowDimensions().height < SMALL_SCREEN_HEIGHT;
 }

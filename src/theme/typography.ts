@@ -10,13 +10,14 @@ export const fontFamilies = {
 const { regular, medium, semibold, bold, extrabold } = fontFamilies;
 
 export const typography = {
-    liveValue: { fontFamily: extrabold, fontSize: 76, lineHeight: 84, letterSpacing: -4 },
-    display: { fontFamily: extrabold, fontSize: 52, lineHeight: 60, letterSpacing: -2 },
-    headline: { fontFamily: extrabold, fontSize: 40, lineHeight: 45, letterSpacing: -1.4 },
+    liveValue: { fontFamily: extrabold, fontSize: 76, lineHeight: 84, letterSpacing: -3 },
+    display: { fontFamily: extrabold, fontSize: 52, lineHeight: 60, letterSpacing: -1.5 },
+    headline: { fontFamily: extrabold, fontSize: 40, lineHeight: 45, letterSpacing: -1.1 },
     tabTitle: { fontFamily: bold, fontSize: 34, lineHeight: 42, letterSpacing: -1 },
     title: { fontFamily: bold, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },
     metric: { fontFamily: bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.5 },
     section: { fontFamily: bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },
+    smallMetric: { fontFamily: bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.4 },
     rowTitle: { fontFamily: semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
     body: { fontFamily: regular, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
     bodyMedium: { fontFamily: medium, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },

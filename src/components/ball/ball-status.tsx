@@ -15,7 +15,7 @@ export const BALL_STATUS_COLORS = {
     lowBattery: 'warning',
 } as const;
 
-export const BALL_STATUS_ICONS = {
+const BALL_STATUS_ICONS = {
     connecting: 'bluetoothSearching',
     disconnected: 'bluetoothOff',
     lowBattery: 'batteryLow',

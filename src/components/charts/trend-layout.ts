@@ -4,10 +4,10 @@ import { area, line } from 'd3-shape';
 
 import type { TrendPoint } from '@/domain';
 
-export const TREND_CHART_HEIGHT = 108;
+export const TREND_CHART_HEIGHT = 120;
 
-const MARGIN = { top: 8, right: 42, bottom: 24, left: 6 };
-const VALUE_TICK_COUNT = 2;
+const MARGIN = { top: 12, right: 42, bottom: 24, left: 6 };
+const VALUE_TICK_COUNT = 3;
 
 export interface TrendLayout {
     top: number;

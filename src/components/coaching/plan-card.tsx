@@ -7,7 +7,7 @@ import { t } from '@/locale';
 
 import { Card } from '../primitives/card';
 import { Divider } from '../primitives/divider';
-import { Fill, Row } from '../primitives/row';
+import { Row } from '../primitives/row';
 import { Text } from '../primitives/text';
 
 const DIVIDER_INSET = 44;
@@ -23,12 +23,10 @@ export function PlanCard({ plan, renderItem, children }: PropsWithChildren<PlanC
     const doneCount = plan.items.filter((item) => item.done).length;
     return (
         <Card style={styles.card}>
-            <Row>
-                <Fill>
-                    <Text role="heading" variant="section">
-                        {plan.title}
-                    </Text>
-                </Fill>
+            <Row isWrapping style={styles.header}>
+                <Text role="heading" variant="section">
+                    {plan.title}
+                </Text>
                 <Text variant="captionStrong" color="accentText">
                     {doneCount === total
                         ? t('plans.complete')
@@ -58,6 +56,7 @@ export function PlanCard({ plan, renderItem, children }: PropsWithChildren<PlanC
 
 const styles = StyleSheet.create((theme) => ({
     card: { gap: 6 },
+    header: { justifyContent: 'space-between' },
     track: {
         marginTop: theme.spacing.smallGap,
         overflow: 'hidden',

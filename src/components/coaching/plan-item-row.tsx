@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { countDaysBetween, type LocalDate, type PlanItem } from '@/domain';
 import { formatDueDate, formatRounds } from '@/helpers/format-plans';
 import { formatExercise } from '@/helpers/format-sessions';
-import { joinDetails } from '@/helpers/format-text';
+import { capitalizeText, joinDetails } from '@/helpers/format-text';
 import { useToday } from '@/hooks/use-today';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
@@ -17,9 +17,7 @@ import { Text } from '../primitives/text';
 
 const DUE_SOON_DAY_COUNT = 2;
 
-function getUrgencyColor({ done, dueDate }: PlanItem, today: LocalDate): ColorName {
-    if (done || dueDate === null) return 'textSecondary';
-
+function getUrgencyColor(dueDate: LocalDate, today: LocalDate): ColorName {
     const remainingDayCount = countDaysBetween(today, dueDate);
     if (remainingDayCount < 0) return 'error';
     return remainingDayCount <= DUE_SOON_DAY_COUNT ? 'warning' : 'textSecondary';
@@ -46,16 +44,20 @@ export function PlanItemRow({
     const details = joinDetails(
         formatRounds(item),
         item.bestScore !== null && t('plans.best', { score: item.bestScore }),
-        !item.done && item.dueDate && formatDueDate(item.dueDate, today),
     );
     return (
         <Row gap={0} style={styles.row}>
             {mark}
             <Fill style={styles.text}>
                 <Text variant="rowTitle">{formatExercise(item, units)}</Text>
-                <Text variant="caption" color={getUrgencyColor(item, today)}>
+                <Text variant="caption" color="textSecondary">
                     {details}
                 </Text>
+                {!item.done && item.dueDate && (
+                    <Text variant="caption" color={getUrgencyColor(item.dueDate, today)}>
+                        {capitalizeText(formatDueDate(item.dueDate, today))}
+                    </Text>
+                )}
             </Fill>
             {children}
         </Row>

@@ -8,11 +8,13 @@ import { Text } from '../primitives/text';
 
 interface MessageProps {
     title: string;
-    message: string;
+    message?: string;
 }
 
 export interface EmptyStateProps extends MessageProps {
     icon: IconName;
+    /** Gives the icon the accent, for a success or an invitation to begin. */
+    isPositive?: boolean;
 }
 
 export function CenteredMessage({ title, message }: MessageProps) {
@@ -21,19 +23,27 @@ export function CenteredMessage({ title, message }: MessageProps) {
             <Text role="heading" variant="metric" isCentered>
                 {title}
             </Text>
-            <Text color="textSecondary" isCentered>
-                {message}
-            </Text>
+            {message && (
+                <Text color="textSecondary" isCentered>
+                    {message}
+                </Text>
+            )}
         </View>
     );
 }
 
 /** `children` are the actions that lead on. */
-export function EmptyState({ icon, title, message, children }: PropsWithChildren<EmptyStateProps>) {
+export function EmptyState({
+    icon,
+    title,
+    message,
+    isPositive = false,
+    children,
+}: PropsWithChildren<EmptyStateProps>) {
     return (
         <View style={styles.container}>
-            <View style={styles.halo}>
-                <IconBadge icon={icon} size={68} />
+            <View style={styles.halo(isPositive)}>
+                <IconBadge icon={icon} tone={isPositive ? 'accent' : 'neutral'} size={68} />
             </View>
             <CenteredMessage title={title} message={message} />
             {children}
@@ -49,6 +59,10 @@ const styles = StyleSheet.create((theme) => ({
         gap: theme.spacing.page,
         padding: theme.spacing.card,
     },
-    halo: { padding: 14, borderRadius: theme.radii.pill, backgroundColor: theme.colors.surface },
+    halo: (isPositive: boolean) => ({
+        padding: 14,
+        borderRadius: theme.radii.pill,
+        backgroundColor: isPositive ? theme.colors.accentSurface : theme.colors.surface,
+    }),
     message: { alignSelf: 'center', maxWidth: 310, gap: theme.spacing.smallGap },
 }));

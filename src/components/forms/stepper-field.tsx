@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { NumberRange } from '@/domain';
 import { parseDecimal, stepNumber } from '@/helpers/number-input';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 import { t } from '@/locale';
 
 import { FieldError } from './field-error';
@@ -12,6 +13,9 @@ import { IconButton } from '../buttons/icon-button';
 import { Fill, Row } from '../primitives/row';
 import { Text } from '../primitives/text';
 import { TextEntry } from '../primitives/text-entry';
+
+const INPUT_WIDTH = 54;
+const CHARACTER_WIDTH = 13.5;
 
 interface StepperFieldProps<Values extends FieldValues, Output> extends TextBinding<
     Values,
@@ -34,11 +38,13 @@ export function StepperField<Values extends FieldValues, Output>({
 }: StepperFieldProps<Values, Output>) {
     const { field, fieldState } = useController({ control, name });
     const { ref, value, onChange, onBlur } = field;
+    const isSmallScreen = useIsSmallScreen();
+    const textWidth = Math.min(INPUT_WIDTH, value.length * CHARACTER_WIDTH);
     const number = parseDecimal(value) ?? range.min;
 
     return (
         <View style={styles.container}>
-            <Row gap={2}>
+            <Row gap={0}>
                 <Fill>
                     <Text variant="rowTitle">{label}</Text>
                     <Text variant="caption" color="textSecondary">
@@ -51,7 +57,7 @@ export function StepperField<Values extends FieldValues, Output>({
                     label={t('actions.decrease', { label })}
                     onPress={() => onChange(String(stepNumber(number, -1, range)))}
                 />
-                <View style={styles.value}>
+                <View style={styles.value(isSmallScreen)}>
                     <TextEntry
                         variant="metric"
                         ref={ref}
@@ -62,7 +68,7 @@ export function StepperField<Values extends FieldValues, Output>({
                         inputMode="decimal"
                         enterKeyHint="done"
                         selectTextOnFocus
-                        style={styles.input(unit !== undefined)}
+                        style={styles.input(textWidth)}
                     />
                     {unit && (
                         <Text variant="labelStrong" allowFontScaling={false} style={styles.unit}>
@@ -84,11 +90,18 @@ export function StepperField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create((theme) => ({
     container: { gap: 4 },
-    value: { width: 72, flexDirection: 'row', alignItems: 'center' },
-    input: (hasUnit: boolean) => ({
-        width: hasUnit ? 50 : 72,
-        height: theme.sizes.touchTarget,
-        textAlign: hasUnit ? 'right' : 'center',
+    value: (isSmallScreen: boolean) => ({
+        minWidth: isSmallScreen ? 54 : 76,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
     }),
-    unit: { paddingLeft: 3, paddingTop: 7 },
+    // The input is wider than its text, for the touch target. The margins take that width back.
+    input: (textWidth: number) => ({
+        width: INPUT_WIDTH,
+        height: theme.sizes.touchTarget,
+        marginHorizontal: (textWidth - INPUT_WIDTH) / 2,
+        textAlign: 'center',
+    }),
+    unit: { paddingLeft: 3, paddingTop: 7, pointerEvents: 'none' },
 }));

@@ -39,11 +39,11 @@ interface SettingsValueProps {
 
 export function SettingsValue({ icon, title, value, color, trailing }: SettingsValueProps) {
     return (
-        <Row style={styles.row}>
+        <Row gap={8} style={styles.row}>
             <View style={styles.iconTile}>
                 <Icon name={icon} color={color} size={18} />
             </View>
-            <Text variant="bodyMedium" color={color}>
+            <Text variant="bodyMedium" color={color} style={styles.title}>
                 {title}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.value}>
@@ -83,10 +83,12 @@ const styles = StyleSheet.create((theme) => ({
     iconTile: {
         width: 32,
         height: 32,
+        marginRight: 4,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: 8,
         backgroundColor: theme.colors.surfaceRaised,
     },
-    value: { flexGrow: 1, flexBasis: 0, textAlign: 'right' },
+    title: { flex: 1 },
+    value: { maxWidth: '45%' },
 }));

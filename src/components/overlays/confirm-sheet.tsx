@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native-unistyles';
+
 import { formatError } from '@/helpers/error-message';
 import { t } from '@/locale';
 
@@ -28,7 +30,9 @@ export function ConfirmSheet({
 }: ConfirmSheetProps) {
     return (
         <Sheet title={title} onClose={onClose}>
-            <Text color="textSecondary">{message}</Text>
+            <Text color="textSecondary" style={styles.message}>
+                {message}
+            </Text>
             <FieldError message={mutation?.error && formatError(mutation.error)} />
             <Button
                 title={confirmTitle}
@@ -44,3 +48,7 @@ export function ConfirmSheet({
         </Sheet>
     );
 }
+
+const styles = StyleSheet.create((theme) => ({
+    message: { paddingBottom: theme.spacing.smallGap },
+}));

@@ -71,6 +71,8 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
         <BottomSheetModal
             ref={modalRef}
             accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
             topInset={insets.top}
             backdropComponent={SheetBackdrop}
             backgroundComponent={SheetBackground}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { formatQuantity, type Quantity } from '@/helpers/format-measurements';
 import { joinPhrases } from '@/helpers/format-text';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 import type { ColorName } from '@/theme/colors';
 import type { TextVariant } from '@/theme/typography';
 
@@ -36,13 +37,14 @@ export interface LabelledQuantity extends Quantity {
 }
 
 export function Figure({ label, color, ...quantity }: LabelledQuantity & { color?: ColorName }) {
+    const variant = useIsSmallScreen() ? 'smallMetric' : 'metric';
     return (
         <View
             accessible
             aria-label={joinPhrases(label, formatQuantity(quantity))}
             style={styles.figure}
         >
-            <QuantityText quantity={quantity} color={color} />
+            <QuantityText quantity={quantity} variant={variant} color={color} />
             <Text variant="label" color={color ?? 'textSecondary'}>
                 {label}
             </Text>
@@ -68,7 +70,7 @@ export function FigureGrid({ figures, columnCount = 3 }: FigureGridProps) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    figure: { flexShrink: 1, gap: 1 },
+    figure: { gap: 1 },
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: theme.spacing.page },
     cell: (columnCount: number) => ({
         width: `${Math.floor(100 / columnCount)}%`,

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { LocalDate, TrendMetric, TrendPoint } from '@/domain';
 import { formatWeek } from '@/helpers/format-dates';
 import { formatMetricValue } from '@/helpers/format-sessions';
-import { joinDetails } from '@/helpers/format-text';
 import { t } from '@/locale';
 
 import { TrendChart } from '../charts/trend-chart';
@@ -64,9 +63,14 @@ export function TrendCard({ metric, points, today }: TrendCardProps) {
     });
     return (
         <Card style={styles.card}>
-            <Text variant="caption" color="textSecondary">
-                {joinDetails(title, formatWeek(shownWeek.weekStart, today))}
-            </Text>
+            <Row style={styles.heading}>
+                <Text variant="caption" color="textSecondary">
+                    {title}
+                </Text>
+                <Text variant="label" color="textSecondary">
+                    {formatWeek(shownWeek.weekStart, today)}
+                </Text>
+            </Row>
             <Row style={styles.headline}>
                 <Text variant="title" isTabular>
                     {formatMetricValue(metric, shownWeek.value)}
@@ -92,5 +96,6 @@ export function TrendCard({ metric, points, today }: TrendCardProps) {
 
 const styles = StyleSheet.create({
     card: { gap: 4, paddingVertical: 16 },
+    heading: { justifyContent: 'space-between' },
     headline: { minHeight: 36, justifyContent: 'space-between' },
 });

@@ -48,6 +48,7 @@ export function TrendCards({ sessions, filter }: { sessions: Session[]; filter: 
             ) : (
                 <EmptyState
                     icon="chartLine"
+                    isPositive
                     title={t('progress.notEnoughTitle')}
                     message={t('progress.notEnoughMessage')}
                 />

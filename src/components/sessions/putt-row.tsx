@@ -13,6 +13,7 @@ import {
     getStartLineQuantity,
 } from '@/helpers/format-measurements';
 import { joinPhrases } from '@/helpers/format-text';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 import { t } from '@/locale';
 
 import { Row } from '../primitives/row';
@@ -85,6 +86,7 @@ interface PuttRowProps extends Omit<TouchableProps, 'label'> {
 
 export function PuttRow({ putt, units, ...touchableProps }: PuttRowProps) {
     const cells = formatCells(putt, units);
+    const variant = useIsSmallScreen() ? 'captionStrong' : 'bodyStrong';
     const color = putt.excluded ? 'textSecondary' : 'textPrimary';
     return (
         <Touchable
@@ -109,7 +111,7 @@ export function PuttRow({ putt, units, ...touchableProps }: PuttRowProps) {
                 <Text
                     key={columnIndex}
                     {...CELL_PROPS}
-                    variant="bodyStrong"
+                    variant={variant}
                     color={color}
                     style={[styles.cell(columnIndex), putt.excluded && styles.excluded]}
                 >
@@ -118,7 +120,7 @@ export function PuttRow({ putt, units, ...touchableProps }: PuttRowProps) {
             ))}
             <Text
                 {...CELL_PROPS}
-                variant={putt.excluded ? 'labelStrong' : 'bodyStrong'}
+                variant={putt.excluded ? 'labelStrong' : variant}
                 color={color}
                 style={styles.outcome}
             >
@@ -128,7 +130,7 @@ export function PuttRow({ putt, units, ...touchableProps }: PuttRowProps) {
     );
 }
 
-const COLUMN_WEIGHTS = [1, 1.2, 0.9];
+const COLUMN_WEIGHTS = [1, 1.3, 0.9];
 const OUTCOME_WIDTH = 42;
 const ROW_PADDING = 20;
 

@@ -4,6 +4,7 @@ import { compareWithEarlierDrills, type Session } from '@/domain';
 import type { AdvisedSession } from '@/helpers/explain-advice';
 import { formatExercise } from '@/helpers/format-sessions';
 import { joinDetails } from '@/helpers/format-text';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
@@ -32,6 +33,7 @@ interface SessionHeadlineProps {
 
 export function SessionHeadline({ session, golferSessions }: SessionHeadlineProps) {
     const units = useUnits();
+    const isSmallScreen = useIsSmallScreen();
     const { scoreChange, isPersonalBest } = compareWithEarlierDrills(session, golferSessions);
     const conditions = joinDetails(
         t('counts.putts', { count: session.puttCount }),
@@ -44,7 +46,7 @@ export function SessionHeadline({ session, golferSessions }: SessionHeadlineProp
                 <Text variant="caption" color="textSecondary">
                     {conditions}
                 </Text>
-                <Text role="heading" variant="title">
+                <Text role="heading" variant={isSmallScreen ? 'section' : 'title'}>
                     {formatExercise(session, units)}
                 </Text>
                 {isPersonalBest && (

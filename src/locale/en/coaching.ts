@@ -17,7 +17,7 @@ export const coachingStrings = {
     invite: {
         create: 'Create invite code',
         title: 'Invite code',
-        expiry: 'Works once. Expires {{date}}.',
+        expiry: 'Works once\nExpires {{date}}',
         instructions: 'Your student enters it in Profile, under My coach and plans.',
         copy: 'Copy',
         copied: 'Copied',

@@ -59,7 +59,7 @@ export const commonStrings = {
         outOfRange: 'Enter a number from {{min}} to {{max}}.',
         offStep: 'Use steps of {{step}}.',
         nameRequired: 'Enter your name.',
-        emailInvalid: 'Enter an e-mail address, such as sam@example.com.',
+        emailInvalid: 'Enter a complete e-mail address.',
         passwordRequired: 'Enter your password.',
     },
     errors: {
@@ -87,6 +87,10 @@ export const commonStrings = {
     },
     loading: 'Loading',
     requestFailed: 'Could not load this',
+    writeFailure: {
+        title: 'Could not save',
+        message: 'Your putts are still here. Free some space on your phone and try again.',
+    },
     unsavedChanges: {
         title: 'Discard your changes?',
         message: 'What you entered here has not been saved.',

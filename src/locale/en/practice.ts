@@ -11,6 +11,8 @@ export const practiceStrings = {
         sessionInProgress: 'Session in progress',
         sessionPaused: 'Session paused',
         resumeSession: 'Resume session',
+        firstSessionTitle: 'You are rolling',
+        firstSessionMessage: 'Save this session to see what to work on next.',
     },
     drills: {
         title: 'Drills',
@@ -83,7 +85,7 @@ export const practiceStrings = {
     live: {
         minimize: 'Leave and keep recording',
         target: 'Target {{target}}',
-        samePace: 'Target: the same pace',
+        samePace: 'Keep one pace',
         waitingTitle: 'Ready',
         waitingMessage: 'Roll your first putt',
         levelGreenEstimate: 'Est. roll on a level green',

@@ -16,7 +16,6 @@ export const reviewStrings = {
         discardTitle: 'Discard this session?',
         discardMessage: 'Its putts will be removed for good.',
         discardConfirm: 'Discard session',
-        saveFailed: 'Could not save. Your putts are still here. Free some space and try again.',
     },
     statistics: {
         avgSpeed: 'Average speed',
@@ -29,7 +28,6 @@ export const reviewStrings = {
         estimateNote: 'Roll is an estimate for a level green.',
     },
     dispersion: {
-        title: 'Dispersion',
         lineBias: 'Line bias',
         lineSpread: 'Line spread',
         lengthBias: 'Length bias',
@@ -92,7 +90,7 @@ export const reviewStrings = {
         notEnoughMessage: 'Trends need at least two sessions in the selected range and filter.',
         noValues: {
             startLineError: 'No putts in this range.',
-            distanceError: 'No distance drills in this range. They are what measures this.',
+            distanceError: 'No distance drills in this range. Play one to track this.',
             speedSpread: 'No sessions with more than one putt in this range.',
         },
     },

@@ -1,9 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import { useStore } from 'zustand';
 
-import { AccountContext } from '@/hooks/use-account';
+import { AccountProviders } from '@/components/layout/account-providers';
 import { usePuttFeedback } from '@/hooks/use-feedback';
 import { useAppStores } from '@/hooks/use-services';
 import { useUser } from '@/hooks/use-user';
@@ -36,12 +34,8 @@ export default function SignedInLayout() {
     if (!account) return <Redirect href={lastSignOut ? '/sign-in' : '/sign-up'} />;
 
     return (
-        <AccountContext key={account.storage.userId} value={account}>
-            <QueryClientProvider client={account.queryClient}>
-                <BottomSheetModalProvider>
-                    <SignedInStack />
-                </BottomSheetModalProvider>
-            </QueryClientProvider>
-        </AccountContext>
+        <AccountProviders key={account.storage.userId} account={account}>
+            <SignedInStack />
+        </AccountProviders>
     );
 }

@@ -17,6 +17,7 @@ export function BallSettingsScreen() {
         return (
             <MessageScreen
                 icon="bluetooth"
+                isPositive
                 title={t('ball.noBallTitle')}
                 message={t('ball.noBallMessage')}
                 actionTitle={t('pairing.title')}

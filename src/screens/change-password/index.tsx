@@ -45,6 +45,7 @@ export function ChangePasswordScreen() {
         return (
             <MessageScreen
                 icon="circleCheck"
+                isPositive
                 title={t('profile.passwordChangedTitle')}
                 message={t('profile.passwordChangedMessage')}
                 actionTitle={t('actions.done')}

@@ -8,6 +8,7 @@ import { EditorScreen } from '@/components/layout/editor-screen';
 import { updateProfile } from '@/crud/profile';
 import { displayNameSchema } from '@/helpers/field-schemas';
 import { useAccount } from '@/hooks/use-account';
+import { useLocalWrite } from '@/hooks/use-local-write';
 import { useUser } from '@/hooks/use-user';
 import { t } from '@/locale';
 
@@ -15,12 +16,17 @@ const nameFormSchema = z.object({ displayName: displayNameSchema });
 
 export function EditNameScreen() {
     const account = useAccount();
+    const attemptWrite = useLocalWrite();
     const { displayName } = useUser();
-    const { control, handleSubmit } = useForm({
+    const { control, handleSubmit, setError } = useForm({
         resolver: zodResolver(nameFormSchema),
         defaultValues: { displayName },
     });
-    const submitForm = handleSubmit((update) => updateProfile(account, update));
+    const submitForm = handleSubmit((update) => {
+        if (!attemptWrite(() => updateProfile(account, update))) {
+            setError('root', { message: t('writeFailure.title') });
+        }
+    });
 
     return (
         <EditorScreen

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/buttons/button';
+import { EmptyState } from '@/components/feedback/empty-state';
 import { ListSkeleton } from '@/components/feedback/query-placeholder';
 import { RestoreBanner } from '@/components/feedback/sync-banners';
 import { ScrollBody } from '@/components/layout/scroll-body';
@@ -55,8 +56,17 @@ function LatestResult({ session }: { session: Session }) {
     );
 }
 
-function NoSessions() {
-    return useIsHistoryComplete() ? <FirstPuttCard /> : <ListSkeleton />;
+function NoSessions({ hasActiveSession }: { hasActiveSession: boolean }) {
+    const isHistoryComplete = useIsHistoryComplete();
+    if (!isHistoryComplete) return <ListSkeleton />;
+    if (!hasActiveSession) return <FirstPuttCard />;
+    return (
+        <EmptyState
+            icon="flag"
+            title={t('home.firstSessionTitle')}
+            message={t('home.firstSessionMessage')}
+        />
+    );
 }
 
 export function HomeScreen() {
@@ -79,7 +89,7 @@ export function HomeScreen() {
                 {activeSession && <ActiveSessionCard session={activeSession} />}
                 {latestSession && <LatestResult session={latestSession} />}
                 <NextPlanItemCard />
-                {!latestSession && !activeSession && <NoSessions />}
+                {!latestSession && <NoSessions hasActiveSession={activeSession !== null} />}
             </ScrollBody>
         </TabScreen>
     );

@@ -35,6 +35,7 @@ export function MyCoachScreen() {
                 {link && plans.length === 0 && (
                     <EmptyState
                         icon="clipboardList"
+                        isPositive
                         title={t('plans.emptyTitle')}
                         message={t('myCoach.noPlansMessage')}
                     />

@@ -16,6 +16,7 @@ export function SessionSetupScreen() {
     return (
         <MessageScreen
             icon="play"
+            isPositive
             title={t('setup.inProgressTitle')}
             message={t('setup.inProgressMessage')}
             actionTitle={t('home.resumeSession')}

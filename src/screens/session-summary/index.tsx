@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/buttons/button';
-import { FieldError } from '@/components/forms/field-error';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
@@ -19,25 +18,22 @@ import { SummaryBody } from './components/summary-body';
 import { useSessionActions } from './hooks/use-session-actions';
 
 function SessionSummary({ session, putts }: { session: ActiveSession; putts: readonly Putt[] }) {
-    const { hasSaveFailed, saveSession, discardSession } = useSessionActions(session);
+    const { saveSession, discardSession } = useSessionActions(session);
     const discardSheet = useSheet();
 
     const footer = (
-        <>
-            <FieldError message={hasSaveFailed ? t('summary.saveFailed') : null} isInset />
-            <Row>
-                <Button
-                    title={t('actions.discard')}
-                    variant="secondary"
-                    onPress={discardSheet.openSheet}
-                />
-                {putts.some((putt) => !putt.excluded) ? (
-                    <Button title={t('actions.save')} isFlexible onPress={saveSession} />
-                ) : (
-                    <Button title={t('summary.keepPutting')} isFlexible onPress={goBack} />
-                )}
-            </Row>
-        </>
+        <Row>
+            <Button
+                title={t('actions.discard')}
+                variant="secondary"
+                onPress={discardSheet.openSheet}
+            />
+            {putts.some((putt) => !putt.excluded) ? (
+                <Button title={t('actions.save')} isFlexible onPress={saveSession} />
+            ) : (
+                <Button title={t('summary.keepPutting')} isFlexible onPress={goBack} />
+            )}
+        </Row>
     );
     return (
         <StackScreen title={t('summary.title')} footer={footer}>

@@ -20,6 +20,7 @@ function NoStudents() {
     return (
         <EmptyState
             icon="users"
+            isPositive
             title={t('students.emptyTitle')}
             message={t('students.emptyMessage')}
         />

@@ -38,6 +38,7 @@ export function SyncStatusScreen() {
                 emptyState={
                     <EmptyState
                         icon="cloudCheck"
+                        isPositive
                         title={t('sync.syncedTitle')}
                         message={t('sync.syncedMessage')}
                     />

@@ -29,6 +29,7 @@ const TOP_MARGIN = 32;
 const BOTTOM_MARGIN = 22;
 const SIDE_MARGIN = 12;
 const DISTANCE_TICK_SPACING = 45;
+const MIN_DISTANCE_TICK_COUNT = 3;
 
 export type PlottedPutt = Pick<EvaluatedStroke, 'estDistanceM' | 'startLineDeg'>;
 
@@ -114,7 +115,10 @@ export function listDistanceTicks(
     { rangeM, pixelsPerMeter }: PlotGeometry,
     units: Units,
 ): number[] {
-    const tickCount = Math.max(2, Math.round((rangeM * pixelsPerMeter) / DISTANCE_TICK_SPACING));
+    const tickCount = Math.max(
+        MIN_DISTANCE_TICK_COUNT,
+        Math.round((rangeM * pixelsPerMeter) / DISTANCE_TICK_SPACING),
+    );
     return ticks(0, convertFromMeters(rangeM, units), tickCount)
         .slice(1)
         .map((distance) => convertToMeters(distance, units));

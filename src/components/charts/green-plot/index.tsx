@@ -46,6 +46,7 @@ export function GreenPlot({ putts, targetDistanceM, emphasis, height }: GreenPlo
     const includedPutts = selectIncludedPutts(putts);
     const latestPutt = emphasis === 'latestPutt' ? includedPutts.at(-1) : undefined;
     const geometry = createPlotGeometry({ width, height }, includedPutts, targetDistanceM);
+    const isBiasedLeft = calculateMean(includedPutts.map((putt) => putt.startLineDeg)) < 0;
     const { origin } = geometry;
 
     return (
@@ -62,7 +63,11 @@ export function GreenPlot({ putts, targetDistanceM, emphasis, height }: GreenPlo
                     <AngleAxis geometry={geometry} />
                     <DistanceAxis geometry={geometry} units={units} />
                     {targetDistanceM !== null && (
-                        <TargetHole geometry={geometry} distanceM={targetDistanceM} />
+                        <TargetHole
+                            geometry={geometry}
+                            distanceM={targetDistanceM}
+                            labelDirection={isBiasedLeft ? 1 : -1}
+                        />
                     )}
                     <PuttMarks
                         geometry={geometry}

@@ -48,15 +48,15 @@ export function PuttMarks({ geometry, putts, showsSpread }: PuttMarksProps) {
     const points = putts.map((putt) => projectPutt(geometry, putt));
     const pinnedPoints = points.filter((point) => point.isPinned);
     const unpinnedPoints = points.filter((point) => !point.isPinned);
-    const dotRadius = putts.length > DENSE_PUTT_COUNT ? 2 : 4;
+    const dotRadius = putts.length > DENSE_PUTT_COUNT ? 1.6 : 3.75;
     return (
         <>
-            {showsSpread && <SpreadOutline points={unpinnedPoints} />}
             <Path
                 d={createDotsPath(unpinnedPoints, dotRadius)}
                 fill={colors.white}
                 opacity={showsSpread ? 1 : 0.5}
             />
+            {showsSpread && <SpreadOutline points={unpinnedPoints} />}
             {pinnedPoints.length > 0 && (
                 <>
                     <Path

@@ -8,19 +8,27 @@ import { AxisLabel } from '../axis-label';
 import { type PlotGeometry, projectPosition } from './geometry';
 
 const MIN_HOLE_RADIUS = 4.5;
-/** Keeps the label of a wide hole clear of the distance labels. */
-const MIN_LABEL_END_X = 80;
+/** Keeps the label of a wide hole clear of the edge and the distance labels. */
+const LABEL_EDGE_MARGIN = 66;
+const LABEL_OFFSET = 16;
 const LABEL_RISE = 10;
 
+interface TargetHoleProps {
+    geometry: PlotGeometry;
+    distanceM: number;
+    /** −1 puts the label left of the hole, and 1 right. */
+    labelDirection: 1 | -1;
+}
+
 /** The hole, stretched like the putts, in the band of lengths that need no advice. */
-export function TargetHole({ geometry, distanceM }: { geometry: PlotGeometry; distanceM: number }) {
+export function TargetHole({ geometry, distanceM, labelDirection }: TargetHoleProps) {
     const { colors } = useUnistyles().theme;
     const { width, pixelsPerMeter, lateralPixelsPerMeter } = geometry;
     const { x, y } = projectPosition(geometry, 0, distanceM);
     const bandRadius = distanceM * (DISTANCE_ERROR_THRESHOLD_PCT / 100) * pixelsPerMeter;
     const radiusX = HOLE_RADIUS_M * lateralPixelsPerMeter;
     const radiusY = Math.max(MIN_HOLE_RADIUS, HOLE_RADIUS_M * pixelsPerMeter);
-    const labelEndX = Math.max(MIN_LABEL_END_X, x - radiusX - 4);
+    const labelX = x + labelDirection * Math.min(radiusX + LABEL_OFFSET, x - LABEL_EDGE_MARGIN);
     return (
         <>
             <Rect
@@ -39,7 +47,7 @@ export function TargetHole({ geometry, distanceM }: { geometry: PlotGeometry; di
                 stroke={colors.plotLabel}
                 strokeOpacity={0.7}
             />
-            <AxisLabel x={labelEndX} y={y - LABEL_RISE} anchor="end" color={colors.plotLabel}>
+            <AxisLabel x={labelX} y={y - LABEL_RISE} anchor="middle" color={colors.plotLabel}>
                 {t('plot.hole')}
             </AxisLabel>
         </>

@@ -11,6 +11,7 @@ import { FormScrollView, PageContent } from '@/components/layout/scroll-body';
 import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { joinSentences } from '@/helpers/format-text';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 
 import { Logo } from './logo';
 
@@ -48,6 +49,7 @@ export function AuthFrame({
     children,
 }: PropsWithChildren<AuthFrameProps>) {
     const insets = useSafeAreaInsets();
+    const isSmallScreen = useIsSmallScreen();
     const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
     return (
         <ScreenFrame
@@ -61,11 +63,11 @@ export function AuthFrame({
             <View style={styles.statusBarBackground(insets.top)} />
             <FormScrollView>
                 <AccentHeader>
-                    <View style={styles.hero}>
+                    <View style={styles.hero(isSmallScreen)}>
                         <Logo />
                         <Text
                             role="heading"
-                            variant="headline"
+                            variant={isSmallScreen ? 'title' : 'headline'}
                             color="onAccent"
                             allowFontScaling={false}
                         >
@@ -82,8 +84,17 @@ export function AuthFrame({
 }
 
 const styles = StyleSheet.create((theme) => ({
-    statusBarBackground: (height: number) => ({ height, backgroundColor: theme.colors.accent }),
-    hero: { gap: 28, padding: 24 },
+    // The overlap hides a seam at fractional pixel heights.
+    statusBarBackground: (height: number) => ({
+        height: height + 1,
+        marginBottom: -1,
+        backgroundColor: theme.colors.accent,
+    }),
+    hero: (isSmallScreen: boolean) => ({
+        gap: isSmallScreen ? 8 : 28,
+        paddingHorizontal: 24,
+        paddingVertical: isSmallScreen ? 12 : 24,
+    }),
     form: { paddingTop: theme.spacing.gap },
     link: { justifyContent: 'center' },
 }));

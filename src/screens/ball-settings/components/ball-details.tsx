@@ -9,25 +9,27 @@ import { formatBattery } from '@/helpers/format-measurements';
 import { openPairBall } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
 import { useBall } from '@/hooks/use-ball';
-import { useIsShortScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useLocalWrite } from '@/hooks/use-local-write';
 import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locale';
 
 export function BallDetails({ ball }: { ball: Ball }) {
     const account = useAccount();
+    const attemptWrite = useLocalWrite();
     const { status, isConnected, batteryPct } = useBall();
-    const isShortScreen = useIsShortScreen();
+    const isSmallScreen = useIsSmallScreen();
     const forgetSheet = useSheet();
 
     function confirmForget(): void {
         account.ballConnection.disconnectBall();
-        forgetBall(account);
+        attemptWrite(() => forgetBall(account));
     }
 
     return (
         <>
             <BallIllustration
-                size={isShortScreen ? 100 : 186}
+                size={isSmallScreen ? 100 : 186}
                 isPulsing={status === 'connecting'}
             />
             <CenteredMessage title={ball.name} message={t(`ball.statuses.${status}`)} />

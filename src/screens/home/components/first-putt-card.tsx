@@ -6,18 +6,18 @@ import { CenteredMessage } from '@/components/feedback/empty-state';
 import { Card } from '@/components/primitives/card';
 import { openPairBall, openSessionSetup } from '@/helpers/navigation';
 import { useBall } from '@/hooks/use-ball';
-import { useIsShortScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 import { t } from '@/locale';
 
 export function FirstPuttCard() {
     const { ball } = useBall();
-    const isShortScreen = useIsShortScreen();
+    const isSmallScreen = useIsSmallScreen();
     return (
         <Card style={styles.card}>
-            <BallIllustration size={isShortScreen ? 84 : 186} />
+            <BallIllustration size={isSmallScreen ? 76 : 200} />
             <CenteredMessage
                 title={t(ball ? 'home.firstPuttPairedTitle' : 'home.firstPuttTitle')}
-                message={t('home.firstPuttMessage')}
+                message={isSmallScreen ? undefined : t('home.firstPuttMessage')}
             />
             {ball ? (
                 <Button
@@ -32,5 +32,5 @@ export function FirstPuttCard() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    card: { gap: theme.spacing.page },
+    card: { flexGrow: 1, justifyContent: 'space-around', gap: theme.spacing.gap },
 }));

@@ -8,7 +8,7 @@ import { Text } from '@/components/primitives/text';
 import type { Exercise } from '@/domain';
 import { getPuttQuantities, PUTT_READINGS } from '@/helpers/format-sessions';
 import { NO_VALUE } from '@/helpers/format-text';
-import { useIsShortScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 import { useActivePutts } from '@/hooks/use-sessions';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
@@ -19,14 +19,14 @@ import { ScoreDisc } from './score-disc';
 export function LatestPuttCard({ exercise }: { exercise: Exercise }) {
     const putts = useActivePutts();
     const units = useUnits();
-    const isShortScreen = useIsShortScreen();
+    const isSmallScreen = useIsSmallScreen();
     const { mode } = exercise;
     const putt = putts.at(-1);
     const quantities = putt && getPuttQuantities(putt, units);
     const otherReadings = PUTT_READINGS.filter((reading) => reading !== LEAD_READINGS[mode]);
 
     return (
-        <View testID="latest-putt" style={styles.card(isShortScreen)}>
+        <View testID="latest-putt" style={styles.card(isSmallScreen)}>
             <Row gap={4}>
                 <Fill>
                     <QuantityText
@@ -35,8 +35,8 @@ export function LatestPuttCard({ exercise }: { exercise: Exercise }) {
                                 ? getLeadQuantity(putt, mode, units)
                                 : { value: t('live.waitingTitle') }
                         }
-                        variant={isShortScreen ? 'display' : 'liveValue'}
-                        unitVariant={isShortScreen ? 'section' : 'title'}
+                        variant={isSmallScreen ? 'display' : 'liveValue'}
+                        unitVariant={isSmallScreen ? 'section' : 'title'}
                         color="onAccent"
                     />
                     <Text variant="rowTitle" color="onAccent">
@@ -48,7 +48,7 @@ export function LatestPuttCard({ exercise }: { exercise: Exercise }) {
                 <ScoreDisc putts={putts} mode={mode} />
             </Row>
             <Divider color="accentRaised" />
-            <Row gap={6} style={styles.readings}>
+            <Row gap={6} isWrapping style={styles.readings}>
                 {otherReadings.map((reading) => (
                     <Figure
                         key={reading}
@@ -63,9 +63,9 @@ export function LatestPuttCard({ exercise }: { exercise: Exercise }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    card: (isShortScreen: boolean) => ({
-        gap: isShortScreen ? 6 : theme.spacing.gap,
-        paddingHorizontal: isShortScreen ? theme.spacing.page : theme.spacing.card,
+    card: (isSmallScreen: boolean) => ({
+        gap: isSmallScreen ? 6 : theme.spacing.gap,
+        paddingHorizontal: isSmallScreen ? theme.spacing.page : theme.spacing.card,
         paddingBottom: theme.spacing.page,
     }),
     readings: { justifyContent: 'space-between', alignItems: 'flex-start' },

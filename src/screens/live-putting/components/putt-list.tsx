@@ -4,11 +4,12 @@ import { useCallback, useDeferredValue, useState } from 'react';
 import { GreenPlot } from '@/components/charts/green-plot';
 import { NO_SCROLL_ANCHOR } from '@/components/layout/card-list';
 import { PageContent, Toolbar } from '@/components/layout/scroll-body';
+import { Fill } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
 import { AveragesRow } from '@/components/sessions/putt-row';
-import { type Exercise, isDrillComplete, type Putt } from '@/domain';
+import { clampToRange, type Exercise, isDrillComplete, type Putt } from '@/domain';
 import { useAccount } from '@/hooks/use-account';
-import { useIsShortScreen } from '@/hooks/use-layout-size';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useActivePutts } from '@/hooks/use-sessions';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
@@ -17,9 +18,20 @@ import { ActivePuttSheet } from './active-putt-sheet';
 import { SessionProgress } from './session-progress';
 import { SwipeablePuttRow } from './swipeable-putt-row';
 
-function ListHeader({ putts, exercise }: { putts: readonly Putt[]; exercise: Exercise }) {
+/** The plot leaves this much height for the progress, the averages and three putts. */
+const RESERVED_HEIGHT = 212;
+const MIN_PLOT_HEIGHT = 132;
+const MAX_PLOT_HEIGHT = 280;
+
+interface ListHeaderProps {
+    putts: readonly Putt[];
+    exercise: Exercise;
+    listHeight: number;
+}
+
+function ListHeader({ putts, exercise, listHeight }: ListHeaderProps) {
     const units = useUnits();
-    const plotHeight = useIsShortScreen() ? 150 : 214;
+    const plotHeight = clampToRange(listHeight - RESERVED_HEIGHT, MIN_PLOT_HEIGHT, MAX_PLOT_HEIGHT);
     return (
         <>
             <Toolbar>
@@ -51,6 +63,7 @@ export function PuttList({ exercise }: { exercise: Exercise }) {
     // Deferred, so that the card shows a new putt without waiting for the plot and the list.
     const putts = useDeferredValue(useActivePutts());
     const units = useUnits();
+    const { height, onLayout } = useLayoutSize();
     const [selectedPuttId, setSelectedPuttId] = useState<string | null>(null);
     const selectedPutt = putts.find((putt) => putt.id === selectedPuttId);
 
@@ -65,7 +78,7 @@ export function PuttList({ exercise }: { exercise: Exercise }) {
     );
 
     return (
-        <>
+        <Fill onLayout={onLayout}>
             <FlashList
                 data={[...putts].reverse()}
                 keyExtractor={(putt) => putt.id}
@@ -77,7 +90,9 @@ export function PuttList({ exercise }: { exercise: Exercise }) {
                         onToggle={toggleExclusion}
                     />
                 )}
-                ListHeaderComponent={<ListHeader putts={putts} exercise={exercise} />}
+                ListHeaderComponent={
+                    <ListHeader putts={putts} exercise={exercise} listHeight={height} />
+                }
                 ListEmptyComponent={NoPutts}
                 maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
             />
@@ -88,6 +103,6 @@ export function PuttList({ exercise }: { exercise: Exercise }) {
                     onClose={() => setSelectedPuttId(null)}
                 />
             )}
-        </>
+        </Fill>
     );
 }

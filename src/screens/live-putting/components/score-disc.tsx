@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '@/components/primitives/text';
 import { calculateSpeedSpread, type Putt, selectIncludedPutts, type SessionMode } from '@/domain';
 import { formatPercent, formatQuantity, type Quantity } from '@/helpers/format-measurements';
-import { useIsShortScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 import { t } from '@/locale';
 
 /** A consistency putt has no score of its own, so the disc shows the running spread. */
@@ -24,7 +24,7 @@ function getDiscQuantity(putts: readonly Putt[], mode: SessionMode): Quantity | 
 }
 
 export function ScoreDisc({ putts, mode }: { putts: readonly Putt[]; mode: SessionMode }) {
-    const size = useIsShortScreen() ? 72 : 84;
+    const size = useIsSmallScreen() ? 72 : 84;
     const quantity = getDiscQuantity(putts, mode);
     if (!quantity) return null;
 

@@ -39,10 +39,16 @@ export const SwipeablePuttRow = memo(function SwipeablePuttRow({
     onToggle,
 }: SwipeablePuttRowProps) {
     const swipeableRef = useRef<SwipeableMethods>(null);
+    // The release that ends a swipe must not also count as a press.
+    const isSwipingRef = useRef(false);
 
     function handleSwipe(): void {
         swipeableRef.current?.close();
         onToggle(putt.id);
+    }
+
+    function handlePress(): void {
+        if (!isSwipingRef.current) onOpen(putt.id);
     }
 
     // The key stops the list from recycling a half-open row onto another putt.
@@ -52,14 +58,16 @@ export const SwipeablePuttRow = memo(function SwipeablePuttRow({
             ref={swipeableRef}
             overshootRight={false}
             renderRightActions={() => <SwipeAction isRestore={putt.excluded} />}
+            onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
             onSwipeableWillOpen={handleSwipe}
+            onSwipeableClose={() => (isSwipingRef.current = false)}
         >
             <PuttRow
                 putt={putt}
                 units={units}
                 accessibilityActions={[{ name: 'toggleExclusion', label: formatToggleTitle(putt) }]}
                 onAccessibilityAction={() => onToggle(putt.id)}
-                onPress={() => onOpen(putt.id)}
+                onPress={handlePress}
             />
         </Swipeable>
     );

@@ -15,7 +15,7 @@ import { MEASUREMENT_PUTT_COUNT } from '@/domain';
 import { formatQuantity, getSpeedQuantity } from '@/helpers/format-measurements';
 import { openPairBall } from '@/helpers/navigation';
 import { useBall } from '@/hooks/use-ball';
-import { useIsShortScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
@@ -67,7 +67,7 @@ function AwaitedRoll({ number, isNext }: { number: number; isNext: boolean }) {
 
 export function RollsStep({ control, rolls, removeRoll, calculateResult }: GreenMeasurementForm) {
     const { isConnected } = useBall();
-    const isShortScreen = useIsShortScreen();
+    const isSmallScreen = useIsSmallScreen();
     const hasAllRolls = rolls.length === MEASUREMENT_PUTT_COUNT;
 
     const footer = (
@@ -87,7 +87,7 @@ export function RollsStep({ control, rolls, removeRoll, calculateResult }: Green
     return (
         <StackScreen title={t('measure.title')} footer={footer}>
             <FormBody>
-                {!isShortScreen && (
+                {!isSmallScreen && (
                     <BallIllustration size={150} isPulsing={isConnected && !hasAllRolls} />
                 )}
                 <CenteredMessage

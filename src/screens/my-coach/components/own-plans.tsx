@@ -8,18 +8,20 @@ import type { Plan, PlanItem } from '@/domain';
 import { formatExercise } from '@/helpers/format-sessions';
 import { startPlanItem } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
+import { useLocalWrite } from '@/hooks/use-local-write';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
 function OwnPlanItem({ item }: { item: PlanItem }) {
     const account = useAccount();
+    const attemptWrite = useLocalWrite();
     const drill = formatExercise(item, useUnits());
     const checkbox = (
         <Touchable
             role="checkbox"
             aria-checked={item.done}
             label={t('plans.markDone', { drill })}
-            onPress={() => updatePlanItem(account, item.id, !item.done)}
+            onPress={() => attemptWrite(() => updatePlanItem(account, item.id, !item.done))}
         >
             <DoneMark isDone={item.done} />
         </Touchable>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { BallIllustration } from '@/components/ball/ball-illustration';
 import { CenteredMessage, EmptyState } from '@/components/feedback/empty-state';
 import type { IconName } from '@/components/primitives/icons';
-import { useIsShortScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 import { t } from '@/locale';
 
 import type { PairingStatus } from '../hooks/use-pairing';
@@ -26,7 +26,7 @@ export function PairingHero({
     status: PairingStatus;
     remainingSeconds: number;
 }) {
-    const isShortScreen = useIsShortScreen();
+    const isSmallScreen = useIsSmallScreen();
     const title = t(`pairing.${status}.title`);
     const message = t(`pairing.${status}.message`, { seconds: remainingSeconds });
     const obstacleIcon = OBSTACLE_ICONS[status];
@@ -35,7 +35,7 @@ export function PairingHero({
     return (
         <View style={styles.hero}>
             <BallIllustration
-                size={isShortScreen ? 130 : 234}
+                size={isSmallScreen ? 130 : 234}
                 isPulsing={status === 'scanning' || status === 'connecting'}
             />
             <CenteredMessage title={title} message={message} />

@@ -7,6 +7,7 @@ import { SettingsButton, SettingsGroup } from '@/components/layout/settings-grou
 import { updateProfile } from '@/crud/profile';
 import { useAccount } from '@/hooks/use-account';
 import { useAppearance } from '@/hooks/use-appearance';
+import { useLocalWrite } from '@/hooks/use-local-write';
 import { useAppStores } from '@/hooks/use-services';
 import { useUnits } from '@/hooks/use-user';
 import { useVoiceSetting } from '@/hooks/use-voice-setting';
@@ -46,6 +47,7 @@ function VoiceSetting() {
 
 export function PreferenceSettings() {
     const account = useAccount();
+    const attemptWrite = useLocalWrite();
     const appStores = useAppStores();
     const appearance = useAppearance();
     const units = useUnits();
@@ -56,14 +58,14 @@ export function PreferenceSettings() {
                 label={t('profile.units')}
                 options={UNITS_OPTIONS}
                 selectedValue={units}
-                onSelect={(value) => updateProfile(account, { units: value })}
+                onSelect={(value) => attemptWrite(() => updateProfile(account, { units: value }))}
             />
             <ChoiceSetting
                 icon="sun"
                 label={t('profile.appearance')}
                 options={APPEARANCE_OPTIONS}
                 selectedValue={appearance}
-                onSelect={(value) => appStores.appearance.setValue(value)}
+                onSelect={(value) => attemptWrite(() => appStores.appearance.setValue(value))}
             />
             <VoiceSetting />
         </SettingsGroup>

@@ -9,19 +9,20 @@ import type { Session } from '@/domain';
 import { goBack } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
 import { useCsvExport } from '@/hooks/use-csv-export';
+import { useLocalWrite } from '@/hooks/use-local-write';
 import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locale';
 
 export function SessionActions({ session }: { session: Session }) {
     const account = useAccount();
+    const attemptWrite = useLocalWrite();
     const deleteSheet = useSheet();
     const csvExport = useCsvExport(
         `rollmark-${dayjs(session.startedAt).format('YYYY-MM-DD-HHmm')}.csv`,
     );
 
     function confirmDeletion(): void {
-        deleteSession(account, session.id);
-        goBack();
+        if (attemptWrite(() => deleteSession(account, session.id))) goBack();
     }
 
     return (

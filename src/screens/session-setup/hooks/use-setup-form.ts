@@ -6,6 +6,7 @@ import { convertToDisplayDistance, getDefaultTargetM, type PlanItem } from '@/do
 import { measuredStimps } from '@/helpers/navigation';
 import { parseDecimal } from '@/helpers/number-input';
 import { useAccount } from '@/hooks/use-account';
+import { useLocalWrite } from '@/hooks/use-local-write';
 import { usePlans } from '@/hooks/use-plans';
 import { useUnits } from '@/hooks/use-user';
 
@@ -21,6 +22,7 @@ interface SetupForm {
 
 export function useSetupForm(): SetupForm {
     const { storage, liveSession } = useAccount();
+    const attemptWrite = useLocalWrite();
     const units = useUnits();
     const prefill = useSetupPrefill();
     const prefilledTargetM = prefill.targetDistanceM ?? getDefaultTargetM(units);
@@ -62,13 +64,14 @@ export function useSetupForm(): SetupForm {
         ? planItems.find(({ id }) => id === prefill.planItemId)
         : undefined;
 
-    const submitForm = handleSubmit(({ student: golfer, ...setup }) =>
-        liveSession.startSession({
+    const submitForm = handleSubmit(({ student: golfer, ...setup }) => {
+        const options = {
             ...setup,
             golferId: golfer?.id ?? storage.userId,
             studentName: golfer?.displayName ?? null,
             planItemId: planItem?.id ?? null,
-        }),
-    );
+        };
+        attemptWrite(() => liveSession.startSession(options));
+    });
     return { control, planItem, submitForm };
 }

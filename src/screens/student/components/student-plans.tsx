@@ -72,6 +72,7 @@ export function StudentPlans({ studentId }: { studentId: string }) {
                 emptyState={
                     <EmptyState
                         icon="clipboardList"
+                        isPositive
                         title={t('plans.emptyTitle')}
                         message={t('student.noPlansMessage')}
                     />

@@ -20,6 +20,7 @@ function NoSessions() {
     return (
         <EmptyState
             icon="history"
+            isPositive
             title={t('history.emptyTitle')}
             message={t('student.noSessionsMessage')}
         />

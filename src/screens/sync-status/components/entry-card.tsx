@@ -9,6 +9,7 @@ import { formatDateAndTime } from '@/helpers/format-dates';
 import { formatExercise } from '@/helpers/format-sessions';
 import { joinDetails } from '@/helpers/format-text';
 import { useAccount } from '@/hooks/use-account';
+import { useLocalWrite } from '@/hooks/use-local-write';
 import { useSheet } from '@/hooks/use-sheet';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
@@ -36,6 +37,7 @@ function EntryDescription({ entry }: { entry: QueueEntry }) {
 
 function FailedEntryActions({ entry }: { entry: QueueEntry }) {
     const { syncQueue } = useAccount();
+    const attemptWrite = useLocalWrite();
     const deleteSheet = useSheet();
     return (
         <Row>
@@ -50,14 +52,14 @@ function FailedEntryActions({ entry }: { entry: QueueEntry }) {
                 title={t('actions.retry')}
                 isCompact
                 isFlexible
-                onPress={() => syncQueue.retryEntry(entry)}
+                onPress={() => attemptWrite(() => syncQueue.retryEntry(entry))}
             />
             {deleteSheet.isOpen && (
                 <ConfirmSheet
                     title={t('sync.deleteTitle')}
                     message={t('sync.deleteMessage')}
                     confirmTitle={t('sync.deleteConfirm')}
-                    onConfirm={() => syncQueue.removeEntry(entry)}
+                    onConfirm={() => attemptWrite(() => syncQueue.removeEntry(entry))}
                     onClose={deleteSheet.closeSheet}
                 />
             )}
