@@ -49,6 +49,8 @@ module.exports = defineConfig([
             '@typescript-eslint/no-explicit-any': 'error',
             '@typescript-eslint/no-non-null-assertion': 'error',
             'no-nested-ternary': 'error',
+            // A Playwright fixture without dependencies must still destructure its argument.
+            'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
             'import/order': [
                 'error',
                 {
