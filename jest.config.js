@@ -32,18 +32,28 @@ function createNodeProject(displayName, testMatch) {
     };
 }
 
+const gestureHandlerSource = '<rootDir>/node_modules/react-native-gesture-handler/src';
+const appSourcePattern = '^(?!.*node_modules).*/src/.+\\.tsx?$';
+
 function createPlatformProject(platform) {
+    // As in a phone build, so that a value that React Compiler leaves stale fails a test.
+    const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
     return {
         ...commonOptions,
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        transform: { '\\.mjs$': 'babel-jest' },
+        transform: { [appSourcePattern]: ['babel-jest', { caller }], '\\.mjs$': 'babel-jest' },
         testMatch: ['**/*.test.tsx', '**/*.native.test.ts'],
+        testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
         setupFilesAfterEnv: ['<rootDir>/test/support/native-mocks.ts'],
         moduleNameMapper: {
             ...pathAliases,
             '^lucide-react-native/icons/(.*)$':
                 '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+            // The worklets plugin finds gesture callbacks only in the sources, which Metro also uses.
+            '^react-native-gesture-handler$': gestureHandlerSource,
+            '^react-native-gesture-handler/jest-utils$': `${gestureHandlerSource}/jestUtils`,
+            '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${gestureHandlerSource}/components/$1`,
         },
     };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ApiClient, LoginRequest, SignUpRequest } from '@/api/api-client';
+import type { SessionUpload } from '@/domain';
 import type { FakeApi } from '@dev/fake-api';
 
 import { createPlanRequest, createSessionUpload, createSignUpRequest } from './factories';
@@ -13,9 +14,9 @@ export class TestUser {
         readonly api: ApiClient,
     ) {}
 
-    /** Uploads a session of ten putts and returns its id. */
-    async uploadSession() {
-        const payload = createSessionUpload({ golferId: this.id });
+    /** Uploads a session (ten putts by default) and returns its id. */
+    async uploadSession(overrides: Partial<SessionUpload> = {}) {
+        const payload = createSessionUpload({ golferId: this.id, ...overrides });
         await this.api.uploadEntries([{ id: randomUUID(), entity: 'session', payload }]);
         return payload.id;
     }
