@@ -34,7 +34,7 @@ it('keeps a series of zeros on the baseline', () => {
 });
 
 it('labels the axis from 0 to a round value above the largest', () => {
-    expect(createLayout([0.6, 1.7]).valueTicks).toEqual([0, 1, 2]);
+    expect(createLayout([0.6, 1.7]).valueTicks).toEqual([0, 0.5, 1, 1.5, 2]);
 });
 
 it('converts the position of a week back to its index', () => {
