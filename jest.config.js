@@ -50,7 +50,7 @@ function createPlatformProject(platform) {
             ...pathAliases,
             '^lucide-react-native/icons/(.*)$':
                 '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-            // The worklets plugin finds gesture callbacks only in the sources, which Metro also uses.
+            // The worklets plugin finds gesture callbacks only in the sources, which Metro uses.
             '^react-native-gesture-handler$': gestureHandlerSource,
             '^react-native-gesture-handler/jest-utils$': `${gestureHandlerSource}/jestUtils`,
             '^react-native-gesture-handler/(ReanimatedSwipeable)$': `${gestureHandlerSource}/components/$1`,

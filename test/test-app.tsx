@@ -10,7 +10,7 @@ import { setUpPhone, type TestPhone } from './test-phone';
 
 const ROUTES_DIRECTORY = 'src/routes';
 
-/** One animation frame, which is far shorter than any timeout of the app. */
+/** Longer than an animation frame, and far shorter than any timeout of the app. */
 const UPDATE_DURATION_MS = 20;
 
 /** A render can start a request, whose result is rendered in the next pass. */

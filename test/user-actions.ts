@@ -43,6 +43,12 @@ export async function enterText(label: string, text: string) {
     await performAction(() => fireEvent.changeText(input, text));
 }
 
+/** Unlike `fireEvent`, this never reaches a handler that only a parent component holds. */
+export async function pressReturnKey(label: string) {
+    const input = getFrontLayer().getByLabelText(label);
+    await performAction(() => input.props.onSubmitEditing?.());
+}
+
 export async function pickDate({ DatePicker }: TestServices['services'], date: LocalDate) {
     await performAction(() => screen.UNSAFE_getByType(DatePicker).props.onSelect(date));
 }

@@ -5,7 +5,7 @@ import { ApiError } from '@/api/api-error';
 import { installFakeClock, launchApp, launchPairedApp } from '@test/test-app';
 import { setUpPhone, TestPhone } from '@test/test-phone';
 import { createTestUser } from '@test/test-user';
-import { enterText, openTab, pressButton, selectOption } from '@test/user-actions';
+import { enterText, openTab, pressButton, pressReturnKey, selectOption } from '@test/user-actions';
 
 beforeEach(installFakeClock);
 
@@ -34,6 +34,16 @@ describe('Sign-in', () => {
         await launchSignedOutApp('/sign-in');
 
         await submitSignIn({ email: ' Alex@Example.com ', password: 'correct-horse' });
+
+        expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    });
+
+    it('submits with the return key', async () => {
+        await launchSignedOutApp('/sign-in');
+        await enterText('E-mail', 'alex@example.com');
+        await enterText('Password', 'correct-horse');
+
+        await pressReturnKey('Password');
 
         expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
     });
@@ -99,7 +109,7 @@ describe('Sign-up', () => {
         await pressButton('Create account');
 
         expect(screen.getByText('Enter your name.')).toBeOnTheScreen();
-        expect(screen.getByText(/^Enter an e-mail address/)).toBeOnTheScreen();
+        expect(screen.getByText('Enter a complete e-mail address.')).toBeOnTheScreen();
         expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
     });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import type { FakeBall } from '@test/fake-ball';
 import { repeatValue } from '@test/factories';
+import type { FakeBall } from '@test/fake-ball';
 import {
     advanceTime,
     installFakeClock,

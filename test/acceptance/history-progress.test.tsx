@@ -138,6 +138,16 @@ describe('Session Detail', () => {
         expect(await user.listSessionIds()).toHaveLength(2);
     });
 
+    it('says when the phone is too full to store a deletion', async () => {
+        const { fakeStorage } = await openSessionOffline();
+        fakeStorage.setFull(true);
+
+        await pressButton('Delete');
+        await pressButton('Delete session');
+
+        expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
+    });
+
     it('exports its putts as a CSV file offline', async () => {
         const { services } = await openSessionOffline();
 
@@ -222,7 +232,7 @@ describe('Progress', () => {
             fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 10 } }),
         );
 
-        expect(screen.getByText('Start-line error · 21 Dec – 27 Dec 2026')).toBeOnTheScreen();
+        expect(screen.getByText('21 Dec – 27 Dec 2026')).toBeOnTheScreen();
         expect(screen.getByText('1.4°')).toBeOnTheScreen();
     });
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setUpStudentPhone } from '@test/coaching-setup';
-import { repeatValue } from '@test/factories';
+import { createPlanRequest, repeatValue } from '@test/factories';
 import {
     installFakeClock,
     launchApp,
@@ -10,7 +10,7 @@ import {
     performAction,
     restartApp,
 } from '@test/test-app';
-import { TestPhone } from '@test/test-phone';
+import { type TestPhone } from '@test/test-phone';
 import { createTestUser } from '@test/test-user';
 import { enterText, openLink, pressButton, pressControl, rollPutts } from '@test/user-actions';
 
@@ -113,11 +113,15 @@ describe('a plan item', () => {
         return { user, phone, ...phone.device };
     }
 
-    async function saveRound({ device }: TestPhone, puttCount = 10) {
+    async function playRound({ device }: TestPhone, puttCount: number) {
         await pressButton('Start Distance · 3 m');
         await pressButton('Start putting');
         await rollPutts(device.fakeBall, repeatValue(puttCount, { speedMs: 1.851 }));
         await pressButton(/^(See summary|End session)$/);
+    }
+
+    async function saveRound(phone: TestPhone, puttCount = 10) {
+        await playRound(phone, puttCount);
         await pressButton('Save');
         await openLink('/my-coach');
     }
@@ -128,6 +132,21 @@ describe('a plan item', () => {
         await pressButton('From your coach, Distance · 3 m, 0 of 2 rounds');
 
         expect(screen.getByText('From your plan · 0 of 2 rounds')).toBeOnTheScreen();
+    });
+
+    it('says since when it is overdue', async () => {
+        const { user, coach, phone } = await setUpStudentPhone();
+        const item = {
+            mode: 'startLine',
+            targetDistanceM: null,
+            reps: 1,
+            dueDate: '2027-01-07',
+        } as const;
+        await coach.api.createPlan(createPlanRequest({ golferId: user.id, items: [item] }));
+
+        await launchApp(phone, '/my-coach');
+
+        expect(screen.getByText('Overdue since yesterday')).toBeOnTheScreen();
     });
 
     it('no longer applies once the target is changed', async () => {

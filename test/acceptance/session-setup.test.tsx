@@ -104,6 +104,15 @@ describe('Session Setup', () => {
         expect(screen.getByText('Target ±0.5°')).toBeOnTheScreen();
     });
 
+    it('says when the phone is too full to start', async () => {
+        const { fakeStorage } = await launchPairedApp('/practice/setup');
+        fakeStorage.setFull(true);
+
+        await pressButton('Start putting');
+
+        expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
+    });
+
     it('leads to the session in progress instead of starting another', async () => {
         const { phone } = await setUpPairedPhone();
         phone.recordSession(2);

@@ -113,7 +113,8 @@ describe('Save', () => {
         const { user, fakeStorage } = await openSummary([{}]);
         fakeStorage.setFull(true);
         await pressButton('Save');
-        screen.getByText(/^Could not save/);
+        screen.getByText('Could not save');
+        await pressButton('Close');
         fakeStorage.setFull(false);
 
         await pressButton('Save');
