@@ -57,6 +57,16 @@ describe('voice feedback', () => {
         ]);
     });
 
+    it('says when the ball disconnects while the session records behind Home', async () => {
+        const { fakeBall, services } = await launchLiveSession();
+        await toggleVoice();
+        await pressButton('Leave and keep recording');
+
+        await performAction(() => fakeBall.setInRange(false));
+
+        expect(services.handsFree.speakText).toHaveBeenCalledWith('Ball disconnected');
+    });
+
     it('stops at once when it is turned off', async () => {
         const { fakeBall, services } = await launchLiveSession();
         await toggleVoice();

@@ -207,6 +207,15 @@ describe('Measure this green', () => {
         expect(screen.getByText('Roll putt 1 now')).toBeOnTheScreen();
     });
 
+    it('asks before Back drops typed distances', async () => {
+        await rollThreePutts();
+        await submitDistances(['20.5', '3.05', '4.01']);
+
+        await pressButton('Back');
+
+        expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    });
+
     it('refuses a distance of zero', async () => {
         await rollThreePutts();
 

@@ -4,7 +4,7 @@ import '@/theme/configure';
 import { format } from 'node:util';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet-mock'));
 jest.mock('react-native-keyboard-controller', () =>
     jest.requireActual('react-native-keyboard-controller/jest'),
 );
