@@ -4,8 +4,8 @@ export interface PreviewOptions {
     apiUrl?: string;
     /** The app then fills the viewport. */
     isPanelHidden?: boolean;
-    /** For more data than browser storage holds. Nothing then survives a reload. */
-    usesMemoryStorage?: boolean;
+    /** Replaces browser storage, which is too small for benchmarks: values by store id and key. */
+    memoryStorage?: Record<string, Record<string, string>>;
 }
 
 declare global {

@@ -1,5 +1,5 @@
 import { deviceServices } from '@/services/device/device-services';
-import type { KeyValueStore, TokenStore } from '@/services/services';
+import type { KeyValueStore, Services, TokenStore } from '@/services/services';
 import { createMemoryStoreOpener } from '@test/memory-key-value-store';
 
 import type { PreviewOptions } from '../preview-globals';
@@ -18,10 +18,24 @@ function createTokenStore(store: KeyValueStore): TokenStore {
     };
 }
 
+function createFilledStoreOpener(
+    valuesByStoreId: NonNullable<PreviewOptions['memoryStorage']>,
+): Services['openKeyValueStore'] {
+    const openStore = createMemoryStoreOpener();
+    for (const [storeId, values] of Object.entries(valuesByStoreId)) {
+        Object.entries(values).forEach(([key, value]) => openStore(storeId).set(key, value));
+    }
+    return (storeId) => {
+        // The launch benchmark starts at this mark.
+        performance.mark(`open:${storeId}`);
+        return openStore(storeId);
+    };
+}
+
 /** The phone's services, with stand-ins for those that a browser lacks. */
 export function createBrowserServices(options: PreviewOptions): typeof deviceServices {
-    const openKeyValueStore = options.usesMemoryStorage
-        ? createMemoryStoreOpener()
+    const openKeyValueStore = options.memoryStorage
+        ? createFilledStoreOpener(options.memoryStorage)
         : deviceServices.openKeyValueStore;
     return {
         ...deviceServices,

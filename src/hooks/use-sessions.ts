@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Putt, Session } from '@/domain';
@@ -8,11 +9,19 @@ import { applySessionChanges } from '@/sync/apply-changes';
 import { useAccount } from './use-account';
 import { useQueueEntries } from './use-sync';
 
-/** Returns the user's saved sessions, newest first. */
+/** Returns `value` as it last was while the calling screen was in front. */
+function useFocusedValue<Value>(value: Value): Value {
+    const isFocused = useIsFocused();
+    const [focusedValue, setFocusedValue] = useState(value);
+    if (isFocused && focusedValue !== value) setFocusedValue(value);
+    return focusedValue;
+}
+
+/** Returns the user's saved sessions, newest first. A covered screen updates on focus. */
 export function useSessions(): Session[] {
     const { storage } = useAccount();
-    const syncedSessions = useStore(storage.syncedSessions.summaries.store);
-    const queueEntries = useQueueEntries();
+    const syncedSessions = useFocusedValue(useStore(storage.syncedSessions.summaries.store));
+    const queueEntries = useFocusedValue(useQueueEntries());
     return applySessionChanges(syncedSessions, queueEntries, storage.userId);
 }
 

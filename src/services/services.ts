@@ -43,8 +43,10 @@ export interface DatePickerProps {
     date: LocalDate;
     minDate?: LocalDate;
     maxDate?: LocalDate;
+    /** An inline calendar calls this for every change, and stays open. */
     onSelect(date: LocalDate): void;
-    onCancel(): void;
+    /** A dialog calls this when it closes, with or without a date. */
+    onClose(): void;
 }
 
 /** What differs between a phone, development and a test. Each entry point builds one. */
@@ -63,3 +65,5 @@ export interface Services {
     openKeyValueStore(storeId: string): KeyValueStore;
     openSystemSettings(): void;
 }
+
+export type StorageServices = Pick<Services, 'openKeyValueStore' | 'crashReporter'>;

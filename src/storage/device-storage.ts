@@ -1,7 +1,7 @@
 import { userSchema } from '@/api/record-schemas';
 import type { User } from '@/domain';
 import { reportFailure } from '@/services/crash-reporter';
-import type { Services } from '@/services/services';
+import type { StorageServices } from '@/services/services';
 
 import { JsonStore } from './json-store';
 import { type Appearance, appearanceSchema } from './local-records';
@@ -14,7 +14,7 @@ export interface DeviceStorage {
     appearance: StoredValue<Appearance>;
 }
 
-export function openDeviceStorage(services: Services): DeviceStorage {
+export function openDeviceStorage(services: StorageServices): DeviceStorage {
     const store = new JsonStore(services.openKeyValueStore('device'), (error) =>
         reportFailure(services.crashReporter, 'storage', error),
     );

@@ -9,7 +9,7 @@ interface CollectionOptions<Item> {
     schema: z.ZodType<Item>;
     getId(item: Item): string;
     /** Keeps the items in ascending order of this value. */
-    getSortKey?(item: Item): number;
+    getSortKey(item: Item): number | string;
 }
 
 /**
@@ -25,10 +25,15 @@ export class StoredCollection<Item> {
         private readonly jsonStore: JsonStore,
         private readonly options: CollectionOptions<Item>,
     ) {
+        const items: Item[] = [];
         for (const key of jsonStore.listKeys(options.keyPrefix)) {
             const item = jsonStore.readValue(key, options.schema);
-            if (item) this.itemsById.set(options.getId(item), item);
+            if (item) items.push(item);
             else this.markCorrupt(key.slice(options.keyPrefix.length));
+        }
+        // Inserted in order, so that every later sort finds the items almost sorted.
+        for (const item of sort(items, options.getSortKey)) {
+            this.itemsById.set(options.getId(item), item);
         }
         this.publishItems();
     }
@@ -74,8 +79,6 @@ export class StoredCollection<Item> {
     }
 
     private publishItems(): void {
-        const items = [...this.itemsById.values()];
-        const { getSortKey } = this.options;
-        this.store.setState(getSortKey ? sort(items, getSortKey) : items, true);
+        this.store.setState(sort(this.itemsById.values(), this.options.getSortKey), true);
     }
 }

@@ -18,6 +18,7 @@ export class SyncedSessions {
             keyPrefix: 'session:',
             schema: sessionSchema,
             getId: (session) => session.id,
+            getSortKey: (session) => session.startedAt,
         });
     }
 

@@ -18,7 +18,7 @@ import {
     type User,
 } from '@/domain';
 import { reportFailure } from '@/services/crash-reporter';
-import type { Services } from '@/services/services';
+import type { StorageServices } from '@/services/services';
 
 import { JsonStore } from './json-store';
 import {
@@ -61,7 +61,7 @@ export interface UserStorage {
     removeAllData(): void;
 }
 
-export function openUserStorage(services: Services, user: User): UserStorage {
+export function openUserStorage(services: StorageServices, user: User): UserStorage {
     const store = new JsonStore(services.openKeyValueStore(`user-${user.id}`), (error) =>
         reportFailure(services.crashReporter, 'storage', error),
     );

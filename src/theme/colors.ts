@@ -9,6 +9,8 @@ const commonColors = {
     plotLabel: '#c6ebd0',
 };
 
+// `textPrimary` is one step away from the other theme's `background`. Unistyles changes theme behind
+// React's back, so with equal values React would skip the update of a chip that swaps the two.
 export const darkColors = {
     ...commonColors,
     background: '#0a0b0a',
@@ -17,7 +19,7 @@ export const darkColors = {
     surface: '#171917',
     surfaceRaised: '#262926',
     border: '#343834',
-    textPrimary: '#ffffff',
+    textPrimary: '#fefffe',
     textSecondary: '#a1a6a1',
     accentText: '#5ee27a',
     accentSurface: '#122a18',
@@ -35,7 +37,7 @@ export const lightColors: typeof darkColors = {
     surface: '#f3f5f3',
     surfaceRaised: '#e4e8e4',
     border: '#d0d5d0',
-    textPrimary: '#0a0b0a',
+    textPrimary: '#0b0c0b',
     textSecondary: '#565c56',
     accentText: '#137333',
     accentSurface: '#dff9e4',

@@ -1,16 +1,18 @@
 import { minIndex } from 'd3-array';
 import { Fragment } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
-import { Circle, Line, Path, Svg } from 'react-native-svg';
+import { Line, Path, Svg } from 'react-native-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import type { TrendPoint } from '@/domain';
+import type { LocalDate, TrendPoint } from '@/domain';
 import { formatDayAndMonth } from '@/helpers/format-dates';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
 import { AxisLabel } from './axis-label';
+import { createDotsPath } from './dots-path';
 import { createTrendLayout, TREND_CHART_HEIGHT, type TrendLayout } from './trend-layout';
 
+const DENSE_WEEK_COUNT = 12;
 const WEEK_LABEL_OFFSET = 15;
 const WEEK_LABELS = [
     { fraction: 0, anchor: 'start' },
@@ -24,7 +26,8 @@ interface TrendChartProps {
     /** What a screen reader says in place of the drawing. */
     summary: string;
     highlightedIndex: number;
-    onSelectWeek(weekIndex: number): void;
+    /** Called with null when the touch turns out to be a scroll. */
+    onSelectWeek(weekStart: LocalDate | null): void;
 }
 
 interface TrendAxesProps extends Pick<TrendChartProps, 'points' | 'unit'> {
@@ -79,6 +82,11 @@ function TrendSeries({ points, highlightedIndex, layout }: TrendSeriesProps) {
     const color = useUnistyles().theme.colors.accentText;
     const { getX, getY, top, bottom, areaPath, linePath } = layout;
     const highlightX = getX(highlightedIndex);
+    const dots = points.flatMap(({ value }, weekIndex) =>
+        value === null ? [] : { x: getX(weekIndex), y: getY(value) },
+    );
+    const highlightedDots = dots.filter((dot) => dot.x === highlightX);
+    const dotRadius = points.length > DENSE_WEEK_COUNT ? 1.75 : 2.5;
     return (
         <>
             <Path d={areaPath} fill={color} opacity={0.12} />
@@ -94,21 +102,13 @@ function TrendSeries({ points, highlightedIndex, layout }: TrendSeriesProps) {
                 d={linePath}
                 fill="none"
                 stroke={color}
-                strokeWidth={2.5}
+                strokeWidth={2.25}
                 strokeLinejoin="round"
             />
-            {points.map(
-                ({ weekStart, value }, weekIndex) =>
-                    value !== null && (
-                        <Circle
-                            key={weekStart}
-                            cx={getX(weekIndex)}
-                            cy={getY(value)}
-                            r={weekIndex === highlightedIndex ? 5 : 2.25}
-                            fill={color}
-                        />
-                    ),
-            )}
+            <Path
+                d={createDotsPath(dots, dotRadius) + createDotsPath(highlightedDots, 5)}
+                fill={color}
+            />
         </>
     );
 }
@@ -125,11 +125,10 @@ export function TrendChart({
 
     function selectNearestWeek(event: GestureResponderEvent): void {
         const position = layout.getWeekPosition(event.nativeEvent.locationX);
-        onSelectWeek(
-            minIndex(points, ({ value }, weekIndex) =>
-                value === null ? null : Math.abs(weekIndex - position),
-            ),
+        const nearestIndex = minIndex(points, ({ value }, weekIndex) =>
+            value === null ? null : Math.abs(weekIndex - position),
         );
+        onSelectWeek(points[nearestIndex]?.weekStart ?? null);
     }
 
     return (
@@ -141,6 +140,7 @@ export function TrendChart({
             onStartShouldSetResponder={() => true}
             onResponderGrant={selectNearestWeek}
             onResponderMove={selectNearestWeek}
+            onResponderTerminate={() => onSelectWeek(null)}
         >
             <View style={styles.drawing}>
                 {width > 0 && (

@@ -39,6 +39,11 @@ export function Chip({ title, label = title, icon, background, isSelected, onPre
     );
 }
 
+interface ChipGroupProps<Value> extends SelectionProps<Value> {
+    background?: ColorName;
+    isWrapping?: boolean;
+}
+
 /** `children` follow the options. */
 export function ChipGroup<Value>({
     label,
@@ -46,10 +51,11 @@ export function ChipGroup<Value>({
     selectedValue,
     onSelect,
     background,
+    isWrapping = true,
     children,
-}: PropsWithChildren<SelectionProps<Value> & Pick<ChipProps, 'background'>>) {
+}: PropsWithChildren<ChipGroupProps<Value>>) {
     return (
-        <Row role="radiogroup" aria-label={label} gap={PILL_GAP} isWrapping>
+        <Row role="radiogroup" aria-label={label} gap={PILL_GAP} isWrapping={isWrapping}>
             {options.map((option) => (
                 <Chip
                     key={option.label}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { DateRange, LocalDate } from '@/domain';
+import type { DateRange } from '@/domain';
 import { formatFullDate } from '@/helpers/format-dates';
 import { joinPhrases } from '@/helpers/format-text';
 import { useServices } from '@/hooks/use-services';
@@ -23,11 +23,6 @@ export function CustomDateRange({ initialRange, onApply }: CustomDateRangeProps)
     const [range, setRange] = useState(initialRange);
     const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
 
-    function setBound(bound: keyof DateRange, date: LocalDate): void {
-        setRange({ ...range, [bound]: date });
-        setEditedBound(null);
-    }
-
     function applyInOrder(): void {
         const [startDate, endDate] = [range.startDate, range.endDate].sort();
         onApply({ startDate, endDate });
@@ -46,7 +41,7 @@ export function CustomDateRange({ initialRange, onApply }: CustomDateRangeProps)
                         label={joinPhrases(t(`history.${bound}`), formatFullDate(range[bound]))}
                         icon="calendar"
                         isSelected={bound === editedBound}
-                        onPress={() => setEditedBound(bound)}
+                        onPress={() => setEditedBound(bound === editedBound ? null : bound)}
                     />
                 </Row>
             ))}
@@ -54,8 +49,8 @@ export function CustomDateRange({ initialRange, onApply }: CustomDateRangeProps)
                 <DatePicker
                     key={editedBound}
                     date={range[editedBound]}
-                    onSelect={(date) => setBound(editedBound, date)}
-                    onCancel={() => setEditedBound(null)}
+                    onSelect={(date) => setRange({ ...range, [editedBound]: date })}
+                    onClose={() => setEditedBound(null)}
                 />
             )}
             <Button title={t('history.applyDates')} onPress={applyInOrder} />

@@ -27,6 +27,7 @@ export function ModeFilter({ filter, onChange, children }: PropsWithChildren<Fil
                 selectedValue={filter.mode}
                 onSelect={(mode) => onChange({ ...filter, mode })}
                 background="surface"
+                isWrapping={false}
             />
         </ScrollView>
     );

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 
@@ -10,6 +9,7 @@ import type { Account } from '@/stores/account';
 
 import { Button } from '../buttons/button';
 import { Sheet } from '../overlays/sheet';
+import { SheetHost } from '../overlays/sheet-host';
 import { Text } from '../primitives/text';
 
 function WriteFailureSheet({ onClose }: { onClose(): void }) {
@@ -21,17 +21,17 @@ function WriteFailureSheet({ onClose }: { onClose(): void }) {
     );
 }
 
-/** Sheets render at their provider, so it comes last, inside every context that they use. */
+/** Sheets render at their host, so it comes last, inside every context that they use. */
 export function AccountProviders({ account, children }: PropsWithChildren<{ account: Account }>) {
     const { isOpen, openSheet, closeSheet } = useSheet();
     return (
         <AccountContext value={account}>
             <QueryClientProvider client={account.queryClient}>
                 <WriteFailureContext value={openSheet}>
-                    <BottomSheetModalProvider>
+                    <SheetHost>
                         {children}
                         {isOpen && <WriteFailureSheet onClose={closeSheet} />}
-                    </BottomSheetModalProvider>
+                    </SheetHost>
                 </WriteFailureContext>
             </QueryClientProvider>
         </AccountContext>

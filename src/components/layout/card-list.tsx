@@ -1,12 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { PAGE_PADDING, ScrollBody } from './scroll-body';
-
-/** New rows arrive at the top, where they must come into view. */
-export const NO_SCROLL_ANCHOR = { disabled: true };
+import { VirtualList } from './virtual-list';
 
 function CardGap() {
     return <View style={styles.gap} />;
@@ -41,13 +39,13 @@ export function CardList<Item>({ data, emptyState, onRefresh, ...listProps }: Ca
     if (data.length === 0)
         return <ScrollBody refreshControl={refreshControl}>{emptyState}</ScrollBody>;
     return (
-        <FlashList
+        <VirtualList
             {...listProps}
             data={data}
             refreshControl={refreshControl}
             ItemSeparatorComponent={CardGap}
             contentContainerStyle={PAGE_PADDING}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
         />

@@ -10,7 +10,7 @@ import { Card } from '../primitives/card';
 import { Divider } from '../primitives/divider';
 import { Icon } from '../primitives/icon';
 import type { IconName } from '../primitives/icons';
-import { Row } from '../primitives/row';
+import { Fill, Row } from '../primitives/row';
 import { Text } from '../primitives/text';
 import { Touchable, type TouchableProps } from '../primitives/touchable';
 
@@ -32,20 +32,28 @@ export function SettingsGroup({ children }: PropsWithChildren) {
 interface SettingsValueProps {
     icon: IconName;
     title: string;
+    hint?: string;
     value?: string;
     color?: ColorName;
     trailing?: ReactNode;
 }
 
-export function SettingsValue({ icon, title, value, color, trailing }: SettingsValueProps) {
+export function SettingsValue({ icon, title, hint, value, color, trailing }: SettingsValueProps) {
     return (
         <Row gap={8} style={styles.row}>
             <View style={styles.iconTile}>
                 <Icon name={icon} color={color} size={18} />
             </View>
-            <Text variant="bodyMedium" color={color} style={styles.title}>
-                {title}
-            </Text>
+            <Fill>
+                <Text variant="bodyMedium" color={color}>
+                    {title}
+                </Text>
+                {hint && (
+                    <Text variant="label" color="textSecondary">
+                        {hint}
+                    </Text>
+                )}
+            </Fill>
             <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.value}>
                 {value}
             </Text>
@@ -59,16 +67,18 @@ type SettingsButtonProps = SettingsValueProps & Omit<TouchableProps, 'label'>;
 export function SettingsButton({
     icon,
     title,
+    hint,
     value,
     color,
     trailing,
     ...touchableProps
 }: SettingsButtonProps) {
     return (
-        <Touchable label={joinPhrases(title, value)} {...touchableProps}>
+        <Touchable label={joinPhrases(title, value)} accessibilityHint={hint} {...touchableProps}>
             <SettingsValue
                 icon={icon}
                 title={title}
+                hint={hint}
                 value={value}
                 color={color}
                 trailing={trailing ?? <Chevron />}
@@ -89,6 +99,6 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: 8,
         backgroundColor: theme.colors.surfaceRaised,
     },
-    title: { flex: 1 },
+
     value: { maxWidth: '45%' },
 }));

@@ -13,6 +13,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { t } from '@/locale';
 
+import { useSheetRegistration } from './sheet-host';
 import { Text } from '../primitives/text';
 
 export interface SheetProps {
@@ -56,15 +57,18 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
     useHardwareBack(onClose);
+    useSheetRegistration();
 
     useEffect(() => {
         Keyboard.dismiss();
         modalRef.current?.present();
     }, []);
 
-    // The modal also reports the closing animation that follows an unmount; the ref is null then.
+    // After an unmount the content stays for the closing animation, when it must do nothing more.
+    const isUnmounted = () => modalRef.current === null;
+
     function handleDismiss(): void {
-        if (modalRef.current) onClose();
+        if (!isUnmounted()) onClose();
     }
 
     return (
@@ -85,6 +89,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
                     aria-label={title}
                     aria-modal
                     onAccessibilityEscape={onClose}
+                    onStartShouldSetResponderCapture={isUnmounted}
                     style={styles.content(Math.max(insets.bottom, keyboardHeight))}
                 >
                     <Text role="heading" variant="section">

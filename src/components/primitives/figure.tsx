@@ -23,7 +23,7 @@ export function QuantityText({
     color,
 }: QuantityTextProps) {
     return (
-        <Text variant={variant} color={color} isTabular numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant={variant} color={color} isTabular>
             {quantity.value}
             {quantity.unit && (
                 <Text variant={unitVariant} color={color}>{` ${quantity.unit}`}</Text>

@@ -35,7 +35,7 @@ interface TrendCardProps {
 }
 
 export function TrendCard({ metric, points, today }: TrendCardProps) {
-    const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+    const [selectedWeekStart, setSelectedWeekStart] = useState<LocalDate | null>(null);
     const title = t(`statistics.${metric}`);
     const weeks = points.flatMap(({ weekStart, value }, index) =>
         value === null ? [] : { weekStart, value, index },
@@ -54,7 +54,7 @@ export function TrendCard({ metric, points, today }: TrendCardProps) {
         );
     }
 
-    const shownWeek = weeks.find((week) => week.index === selectedIndex) ?? lastWeek;
+    const shownWeek = weeks.find((week) => week.weekStart === selectedWeekStart) ?? lastWeek;
     const summary = t('progress.chartSummary', {
         metric: title,
         first: formatMetricValue(metric, firstWeek.value),
@@ -88,7 +88,7 @@ export function TrendCard({ metric, points, today }: TrendCardProps) {
                 unit={metric === 'startLineError' ? '°' : '%'}
                 summary={summary}
                 highlightedIndex={shownWeek.index}
-                onSelectWeek={setSelectedIndex}
+                onSelectWeek={setSelectedWeekStart}
             />
         </Card>
     );

@@ -39,7 +39,7 @@ export function TrendCards({ sessions, filter }: { sessions: Session[]; filter: 
             {hasEnoughTrendData(weeks) ? (
                 TREND_METRICS.map((metric) => (
                     <TrendCard
-                        key={`${metric}:${weekCount}`}
+                        key={metric}
                         metric={metric}
                         points={calculateTrend(weeks, metric)}
                         today={today}

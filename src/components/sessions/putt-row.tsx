@@ -23,8 +23,7 @@ import { Touchable, type TouchableProps } from '../primitives/touchable';
 /** Five columns share the width, so their text grows less than other text. */
 const CELL_PROPS = {
     isTabular: true,
-    numberOfLines: 1,
-    adjustsFontSizeToFit: true,
+
     maxFontSizeMultiplier: 1.15,
 };
 

@@ -33,6 +33,7 @@ export const accountStrings = {
         appearance: 'Appearance',
         appearanceNames: { system: 'System', light: 'Light', dark: 'Dark' },
         voiceFeedback: 'Voice feedback',
+        voiceHint: 'Silent mode may mute it',
         exportPutts: 'Export my putts',
         stillRestoring: 'Restoring',
         nothingToExport: 'None yet',

@@ -2,8 +2,8 @@ import { Redirect, Stack } from 'expo-router';
 import { useStore } from 'zustand';
 
 import { AccountProviders } from '@/components/layout/account-providers';
-import { usePuttFeedback } from '@/hooks/use-feedback';
 import { useAppStores } from '@/hooks/use-services';
+import { useSessionFeedback } from '@/hooks/use-session-feedback';
 import { useUser } from '@/hooks/use-user';
 
 /** Puts the tabs behind a screen that a link opens. */
@@ -11,17 +11,20 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
+/** A drag across a chart selects a week, so it must not also go back. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 function SignedInStack() {
     const { role } = useUser();
     // Here, not on Live Putting, because a session keeps recording on every screen.
-    usePuttFeedback();
+    useSessionFeedback();
     return (
         <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="practice/setup" options={SLIDE_UP} />
             <Stack.Screen name="practice/live" options={{ ...SLIDE_UP, gestureEnabled: false }} />
             <Stack.Protected guard={role === 'coach'}>
-                <Stack.Screen name="students/[studentId]/index" />
+                <Stack.Screen name="students/[studentId]/index" options={EDGE_SWIPE_ONLY} />
                 <Stack.Screen name="students/[studentId]/new-plan" options={SLIDE_UP} />
                 <Stack.Screen name="students/[studentId]/sessions/[sessionId]" />
             </Stack.Protected>

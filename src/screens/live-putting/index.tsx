@@ -17,7 +17,6 @@ import { LatestPuttCard } from './components/latest-putt-card';
 import { LiveControls } from './components/live-controls';
 import { LiveNotices } from './components/live-notices';
 import { PuttList } from './components/putt-list';
-import { useConnectionFeedback } from './hooks/use-connection-feedback';
 import { formatLiveTitle } from './lead-reading';
 
 function VoiceToggle() {
@@ -38,7 +37,6 @@ export function LivePuttingScreen() {
     const session = useActiveSession();
     const units = useUnits();
     useScreenAwake();
-    useConnectionFeedback();
     if (!session) return <NoActiveSession />;
 
     return (

@@ -1,3 +1,4 @@
+import { UnsavedChangesGuard } from '@/components/overlays/unsaved-changes-guard';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { useSuspendedRecording } from '@/hooks/use-sessions';
 
@@ -10,8 +11,15 @@ export function MeasureGreenScreen() {
     useScreenAwake();
     useSuspendedRecording();
 
-    const { result, clearResult, restartMeasurement } = measurement;
-    if (result)
-        return <ResultStep result={result} onEdit={clearResult} onRestart={restartMeasurement} />;
-    return <RollsStep {...measurement} />;
+    const { rolls, result, clearResult, restartMeasurement } = measurement;
+    return (
+        <>
+            {result ? (
+                <ResultStep result={result} onEdit={clearResult} onRestart={restartMeasurement} />
+            ) : (
+                <RollsStep {...measurement} />
+            )}
+            <UnsavedChangesGuard hasChanges={rolls.length > 0 && result?.status !== 'measured'} />
+        </>
+    );
 }

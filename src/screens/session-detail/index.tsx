@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { EmptyState } from '@/components/feedback/empty-state';
 import { SyncFailedBanner, SyncPendingBanner } from '@/components/feedback/sync-banners';
 import { StackScreen } from '@/components/layout/stack-screen';
@@ -6,7 +8,7 @@ import { SessionNotFound } from '@/components/sessions/session-not-found';
 import { readSessionPutts } from '@/crud/sessions';
 import { formatErrorCode } from '@/helpers/error-message';
 import { formatDateAndTime } from '@/helpers/format-dates';
-import { openSessionSetup } from '@/helpers/navigation';
+import { goBack, openSessionSetup } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
 import { useSessions } from '@/hooks/use-sessions';
 import { useSessionQueueEntry } from '@/hooks/use-sync';
@@ -25,14 +27,20 @@ function SyncBanner({ sessionId }: { sessionId: string }) {
 export function SessionDetailScreen({ sessionId }: { sessionId: string }) {
     const account = useAccount();
     const sessions = useSessions();
+    const [isDeleted, setIsDeleted] = useState(false);
     const session = sessions.find(({ id }) => id === sessionId);
-    if (!session) return <SessionNotFound />;
+    if (!session) return isDeleted ? <StackScreen /> : <SessionNotFound />;
+
+    function leaveDeletedSession(): void {
+        setIsDeleted(true);
+        goBack();
+    }
 
     const putts = readSessionPutts(account, session.id);
     return (
         <StackScreen
             title={formatDateAndTime(session.startedAt)}
-            footer={<SessionActions session={session} />}
+            footer={<SessionActions session={session} onDeleted={leaveDeletedSession} />}
         >
             {putts.length > 0 ? (
                 <SavedSession

@@ -16,7 +16,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 function renderPicker() {
     const onSelect = jest.fn();
     const dates = { date: '2027-01-10', minDate: '2027-01-08', maxDate: '2027-01-31' };
-    render(<SystemDatePicker {...dates} onSelect={onSelect} onCancel={jest.fn()} />);
+    render(<SystemDatePicker {...dates} onSelect={onSelect} onClose={jest.fn()} />);
     return { onSelect, pickerOptions: mockShowPicker.mock.lastCall[0] };
 }
 

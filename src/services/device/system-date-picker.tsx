@@ -4,23 +4,28 @@ import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { getLocalDate } from '@/domain';
+import { getLocalDate, type LocalDate } from '@/domain';
 
 import type { DatePickerProps } from '../services';
 
-function createPickerOptions({ date, minDate, maxDate, onSelect, onCancel }: DatePickerProps) {
+function createPickerOptions({ date, minDate, maxDate, onSelect, onClose }: DatePickerProps) {
     return {
         value: dayjs(date).toDate(),
         minimumDate: minDate ? dayjs(minDate).toDate() : undefined,
         maximumDate: maxDate ? dayjs(maxDate).endOf('day').toDate() : undefined,
         onValueChange: (_event: unknown, value: Date) => onSelect(getLocalDate(value)),
-        onDismiss: onCancel,
+        onDismiss: onClose,
     };
 }
 
 function AndroidDatePicker(props: DatePickerProps) {
+    function selectAndClose(date: LocalDate): void {
+        props.onSelect(date);
+        props.onClose();
+    }
+
     const openDialog = useEffectEvent(() =>
-        DateTimePickerAndroid.open({ ...createPickerOptions(props), mode: 'date' }),
+        DateTimePickerAndroid.open(createPickerOptions({ ...props, onSelect: selectAndClose })),
     );
     useEffect(() => {
         openDialog();

@@ -22,7 +22,8 @@ async function replaceUtterance(text: string | null): Promise<void> {
     const requestNumber = speechRequestCount;
     await Speech.stop();
     if (text !== null && requestNumber === speechRequestCount) {
-        Speech.speak(text, { language: 'en' });
+        // With its own audio session, iOS lowers music for the sentence instead of stopping it.
+        Speech.speak(text, { language: 'en', useApplicationAudioSession: false });
     }
 }
 

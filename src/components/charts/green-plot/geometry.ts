@@ -10,6 +10,8 @@ import {
     type Units,
 } from '@/domain';
 
+import type { Point } from '../dots-path';
+
 const MIN_RANGE_M = 0.3;
 const MAX_RANGE_M = 40;
 const EMPTY_RANGE_M = 3;
@@ -32,11 +34,6 @@ const DISTANCE_TICK_SPACING = 45;
 const MIN_DISTANCE_TICK_COUNT = 3;
 
 export type PlottedPutt = Pick<EvaluatedStroke, 'estDistanceM' | 'startLineDeg'>;
-
-export interface Point {
-    x: number;
-    y: number;
-}
 
 export interface PlotGeometry {
     width: number;

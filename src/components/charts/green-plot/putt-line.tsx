@@ -9,7 +9,7 @@ import {
 import { Circle, Line } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 
-import type { Point } from './geometry';
+import type { Point } from '../dots-path';
 
 const DRAW_ANIMATION = { duration: 450, easing: Easing.out(Easing.quad) };
 

@@ -4,18 +4,12 @@ import { useUnistyles } from 'react-native-unistyles';
 import { t } from '@/locale';
 
 import { AxisLabel } from '../axis-label';
-import { type PlotGeometry, type PlottedPutt, type Point, projectPutt } from './geometry';
+import { createDotsPath, type Point } from '../dots-path';
+import { type PlotGeometry, type PlottedPutt, projectPutt } from './geometry';
 import { fitSpreadEllipse } from './spread-ellipse';
 
 /** Above this many putts the dots shrink, so that the pattern stays readable. */
 const DENSE_PUTT_COUNT = 40;
-
-/** One path for all dots: 200 separate circles would be 200 native views. */
-function createDotsPath(points: Point[], radius: number): string {
-    const arc = `a${radius},${radius} 0 1,0`;
-    const outline = `m${-radius},0${arc} ${2 * radius},0${arc} ${-2 * radius},0`;
-    return points.map(({ x, y }) => `M${x.toFixed(1)},${y.toFixed(1)}${outline}`).join('');
-}
 
 function SpreadOutline({ points }: { points: Point[] }) {
     const { colors } = useUnistyles().theme;

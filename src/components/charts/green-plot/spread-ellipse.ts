@@ -2,7 +2,7 @@ import { sum } from 'd3-array';
 
 import { calculateMean } from '@/domain';
 
-import type { Point } from './geometry';
+import type { Point } from '../dots-path';
 
 const STANDARD_DEVIATION_COUNT = 2;
 /** Keeps a ring visible around identical putts. */

@@ -12,6 +12,7 @@ import { MODE_ICONS } from '@/components/sessions/session-options';
 import { type DrillMode, findBestScore, type Session } from '@/domain';
 import { joinPhrases, NO_VALUE } from '@/helpers/format-text';
 import { openSessionSetup } from '@/helpers/navigation';
+import { useIsSmallScreen } from '@/hooks/use-layout-size';
 import { t } from '@/locale';
 
 interface DrillCardProps {
@@ -27,6 +28,7 @@ export function DrillCard({
     sessions,
     children,
 }: PropsWithChildren<DrillCardProps>) {
+    const isSmallScreen = useIsSmallScreen();
     const bestScore = findBestScore(sessions, mode);
     const scoreCaption = t(bestScore === null ? 'drills.noScore' : 'drills.yourBest');
     const rules = t(`drills.rules.${mode}`);
@@ -42,7 +44,10 @@ export function DrillCard({
                     <IconBadge icon={MODE_ICONS[mode]} tone="accent" />
                     <Fill>
                         <Row gap={2}>
-                            <Text variant="section" numberOfLines={1} adjustsFontSizeToFit>
+                            <Text
+                                variant={isSmallScreen ? 'rowTitle' : 'section'}
+                                allowFontScaling={false}
+                            >
                                 {t(`modes.${mode}`)}
                             </Text>
                             <Chevron />

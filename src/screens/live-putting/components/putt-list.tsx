@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useState } from 'react';
 
 import { GreenPlot } from '@/components/charts/green-plot';
-import { NO_SCROLL_ANCHOR } from '@/components/layout/card-list';
 import { PageContent, Toolbar } from '@/components/layout/scroll-body';
+import { VirtualList } from '@/components/layout/virtual-list';
 import { Fill } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
 import { AveragesRow } from '@/components/sessions/putt-row';
@@ -79,7 +78,7 @@ export function PuttList({ exercise }: { exercise: Exercise }) {
 
     return (
         <Fill onLayout={onLayout}>
-            <FlashList
+            <VirtualList
                 data={[...putts].reverse()}
                 keyExtractor={(putt) => putt.id}
                 renderItem={({ item: putt }) => (
@@ -94,7 +93,6 @@ export function PuttList({ exercise }: { exercise: Exercise }) {
                     <ListHeader putts={putts} exercise={exercise} listHeight={height} />
                 }
                 ListEmptyComponent={NoPutts}
-                maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
             />
             {selectedPutt && (
                 <ActivePuttSheet

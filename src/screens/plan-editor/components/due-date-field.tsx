@@ -27,7 +27,7 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps) {
     const isCustom = dueDate !== null && presets.every((preset) => preset.value !== dueDate);
     const customTitle = isCustom ? formatWeekdayDate(dueDate) : '';
 
-    function selectDate(date: LocalDate | null): void {
+    function selectPreset(date: LocalDate | null): void {
         setIsPickerOpen(false);
         onChange(date);
     }
@@ -39,7 +39,7 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps) {
                 label={t('planEditor.dueDate')}
                 options={presets}
                 selectedValue={dueDate}
-                onSelect={selectDate}
+                onSelect={selectPreset}
             >
                 <Chip
                     title={customTitle}
@@ -53,8 +53,8 @@ export function DueDateField({ dueDate, onChange }: DueDateFieldProps) {
                 <DatePicker
                     date={dueDate ?? today}
                     minDate={today}
-                    onSelect={selectDate}
-                    onCancel={() => setIsPickerOpen(false)}
+                    onSelect={onChange}
+                    onClose={() => setIsPickerOpen(false)}
                 />
             )}
         </View>

@@ -35,6 +35,7 @@ function VoiceSetting() {
             aria-checked={isVoiceEnabled}
             icon="volume"
             title={t('profile.voiceFeedback')}
+            hint={isVoiceEnabled ? t('profile.voiceHint') : undefined}
             trailing={
                 <View style={styles.track(isVoiceEnabled)}>
                     <View style={styles.thumb(isVoiceEnabled)} />

@@ -6,14 +6,13 @@ import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
 import { Row } from '@/components/primitives/row';
 import { deleteSession } from '@/crud/sessions';
 import type { Session } from '@/domain';
-import { goBack } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
 import { useCsvExport } from '@/hooks/use-csv-export';
 import { useLocalWrite } from '@/hooks/use-local-write';
 import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locale';
 
-export function SessionActions({ session }: { session: Session }) {
+export function SessionActions({ session, onDeleted }: { session: Session; onDeleted(): void }) {
     const account = useAccount();
     const attemptWrite = useLocalWrite();
     const deleteSheet = useSheet();
@@ -22,7 +21,7 @@ export function SessionActions({ session }: { session: Session }) {
     );
 
     function confirmDeletion(): void {
-        if (attemptWrite(() => deleteSession(account, session.id))) goBack();
+        if (attemptWrite(() => deleteSession(account, session.id))) onDeleted();
     }
 
     return (
