@@ -121,6 +121,16 @@ describe('Sign-up', () => {
         expect(screen.getByRole('alert')).toHaveTextContent(/already has an account/);
     });
 
+    it('sends one request when the return key is pressed while it submits', async () => {
+        const { network } = await launchSignedOutApp('/');
+        network.delayNextResponse('signUp');
+        await submitSignUp('sam@example.com');
+
+        await pressReturnKey('Password');
+
+        expect(network.countRequests('signUp')).toBe(1);
+    });
+
     it('gives a coach the Coach tab', async () => {
         await launchSignedOutApp('/');
 

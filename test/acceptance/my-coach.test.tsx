@@ -187,6 +187,15 @@ describe('a plan item', () => {
         expect(screen.getByText('1 of 2 rounds · best 80')).toBeOnTheScreen();
     });
 
+    it('applies to the next round when the summary leads to the same drill', async () => {
+        const { phone } = await launchWithPlan();
+        await playRound(phone, 10);
+
+        await pressButton('Save, then distance drill');
+
+        expect(screen.getByText('From your plan · 1 of 2 rounds')).toBeOnTheScreen();
+    });
+
     it('does not count a round that ended early', async () => {
         const { phone } = await launchWithPlan();
 

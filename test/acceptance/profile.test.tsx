@@ -7,11 +7,12 @@ import {
     installFakeClock,
     launchApp,
     launchPairedApp,
+    performAction,
     restartApp,
     setUpPairedPhone,
 } from '@test/test-app';
 import { setUpPhone } from '@test/test-phone';
-import { enterText, pressButton, selectOption } from '@test/user-actions';
+import { enterText, pressButton, pressReturnKey, selectOption } from '@test/user-actions';
 
 beforeEach(installFakeClock);
 
@@ -84,6 +85,17 @@ describe('Change password', () => {
 
         const response = await user.api.logIn({ ...user.credentials, password: ' new password ' });
         expect(response.user.id).toBe(user.id);
+        expect(screen.getByText('Password changed')).toBeOnTheScreen();
+    });
+
+    it('reports success when the return key is pressed while it submits', async () => {
+        const { network } = await launchPairedApp('/settings/password');
+        const releaseResponse = network.delayNextResponse('changePassword');
+        await submitPasswordChange('correct-horse');
+
+        await pressReturnKey('New password');
+        await performAction(releaseResponse);
+
         expect(screen.getByText('Password changed')).toBeOnTheScreen();
     });
 

@@ -229,6 +229,15 @@ describe('a coach-run session', () => {
         expect(screen.queryByText('Personal best')).not.toBeOnTheScreen();
     });
 
+    it('shows as pending where the coach returns after an offline save', async () => {
+        const { phone, network } = await launchCoachTab();
+        network.goOffline();
+
+        await saveStudentSession(phone);
+
+        expect(screen.getByText('Pending sync')).toBeOnTheScreen();
+    });
+
     it('keeps the student for the drill that follows it', async () => {
         const { phone } = await launchCoachTab();
         await recordStudentPutt(phone);

@@ -40,9 +40,10 @@ export function TextField<Values extends FieldValues, Output>({
     name,
     label,
     trailing,
+    onSubmitEditing,
     ...inputProps
 }: TextFieldProps<Values, Output>) {
-    const { field, fieldState } = useController({ control, name });
+    const { field, fieldState, formState } = useController({ control, name });
     const { ref, value, onChange, onBlur } = field;
     const [isFocused, setIsFocused] = useState(false);
 
@@ -65,6 +66,7 @@ export function TextField<Values extends FieldValues, Output>({
                         onChangeText={onChange}
                         onFocus={() => setIsFocused(true)}
                         onBlur={handleBlur}
+                        onSubmitEditing={formState.isSubmitting ? undefined : onSubmitEditing}
                         style={styles.input}
                         {...inputProps}
                     />

@@ -4,6 +4,7 @@ import { Button } from '@/components/buttons/button';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { ListSkeleton } from '@/components/feedback/query-placeholder';
 import { RestoreBanner } from '@/components/feedback/sync-banners';
+import { SyncNotice } from '@/components/feedback/sync-notice';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { TabScreen } from '@/components/layout/tab-screen';
 import { Row } from '@/components/primitives/row';
@@ -19,7 +20,6 @@ import { BallStatusButton } from './components/ball-status-button';
 import { FirstPuttCard } from './components/first-putt-card';
 import { LastSessionCard } from './components/last-session-card';
 import { NextPlanItemCard } from './components/next-plan-item-card';
-import { SyncNotice } from './components/sync-notice';
 import { WeekStrip } from './components/week-strip';
 
 function PracticeButtons({ isMainAction }: { isMainAction: boolean }) {

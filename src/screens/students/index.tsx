@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Banner } from '@/components/feedback/banner';
 import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryPlaceholder } from '@/components/feedback/query-placeholder';
+import { SyncNotice } from '@/components/feedback/sync-notice';
 import { CardList } from '@/components/layout/card-list';
 import { Toolbar } from '@/components/layout/scroll-body';
 import { TabScreen } from '@/components/layout/tab-screen';
@@ -57,6 +58,7 @@ function StudentList() {
                         message={t('students.staleMessage')}
                     />
                 )}
+                <SyncNotice />
             </Toolbar>
             <CardList
                 data={sortByName(

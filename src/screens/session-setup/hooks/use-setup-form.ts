@@ -2,7 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { convertToDisplayDistance, getDefaultTargetM, type PlanItem } from '@/domain';
+import {
+    convertToDisplayDistance,
+    getDefaultTargetM,
+    listOpenPlanItems,
+    type PlanItem,
+} from '@/domain';
 import { measuredStimps } from '@/helpers/navigation';
 import { parseDecimal } from '@/helpers/number-input';
 import { useAccount } from '@/hooks/use-account';
@@ -59,7 +64,7 @@ export function useSetupForm(): SetupForm {
         student === null &&
         mode === prefill.mode &&
         (mode !== 'distance' || parseDecimal(target) === prefilledTarget);
-    const planItems = usePlans().flatMap((plan) => plan.items);
+    const planItems = listOpenPlanItems(usePlans());
     const planItem = isAsPrefilled
         ? planItems.find(({ id }) => id === prefill.planItemId)
         : undefined;

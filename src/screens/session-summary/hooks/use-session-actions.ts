@@ -13,7 +13,7 @@ interface SessionActions {
     discardSession(): void;
 }
 
-export function useSessionActions({ golferId }: ActiveSession): SessionActions {
+export function useSessionActions({ golferId, mode, planItemId }: ActiveSession): SessionActions {
     const account = useAccount();
     const attemptWrite = useLocalWrite();
     const studentId = golferId === account.storage.userId ? undefined : golferId;
@@ -24,7 +24,10 @@ export function useSessionActions({ golferId }: ActiveSession): SessionActions {
             if (!attemptWrite(() => saveActiveSession(account))) return;
 
             leavePractice();
-            if (nextDrill) openSessionSetup({ ...nextDrill, studentId });
+            if (!nextDrill) return;
+
+            const isNextRound = planItemId !== null && nextDrill.mode === mode;
+            openSessionSetup({ ...nextDrill, studentId, ...(isNextRound && { planItemId }) });
         },
         discardSession() {
             if (attemptWrite(() => removeActiveSession(account))) leavePractice();

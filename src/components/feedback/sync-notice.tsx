@@ -1,6 +1,7 @@
-import { SyncFailedBanner, SyncPendingBanner } from '@/components/feedback/sync-banners';
 import { useSyncErrorCode, useSyncQueue } from '@/hooks/use-sync';
 import { t } from '@/locale';
+
+import { SyncFailedBanner, SyncPendingBanner } from './sync-banners';
 
 /** Pending changes show only once a sync has failed, so that a normal upload moves nothing. */
 export function SyncNotice() {
