@@ -15,7 +15,7 @@ const untranspiledPackages = [
 ];
 
 const commonOptions = {
-    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    roots: ['<rootDir>/config', '<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     moduleNameMapper: pathAliases,
     transformIgnorePatterns: [
         `/node_modules/(?!${untranspiledPackages.join('|')})`,

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 
 import type { ApiClient, PlanCreate, SignUpRequest } from '@/api/api-client';
 import { getErrorCode } from '@/api/api-error';
-import type { Plan } from '@/domain';
+import type { Plan, SessionUpload } from '@/domain';
 import type { Services } from '@/services/services';
 
 import { createRandomUuid } from '../random-uuid';
@@ -68,19 +68,15 @@ export async function assignPlan(
     );
 }
 
-/** Uploads the sessions as run by `uploader`, for themselves or for `golfer`. */
-export async function uploadSessions(
+export async function uploadSessionPayloads(
     uploader: DemoAccount,
-    sessions: ScheduledSession[],
-    golfer: DemoAccount = uploader,
+    payloads: SessionUpload[],
 ): Promise<void> {
-    const owners = { golferId: golfer.userId, runById: uploader.userId };
-    const entries = sessions
-        .map((session) =>
-            generateSession({ ...session, ...owners, startedAt: calculateStartedAt(session) }),
-        )
-        .map((payload) => ({ id: payload.id, entity: 'session' as const, payload }));
-
+    const entries = payloads.map((payload) => ({
+        id: payload.id,
+        entity: 'session' as const,
+        payload,
+    }));
     for (const startIndex of range(0, entries.length, UPLOAD_BATCH_SIZE)) {
         const batch = entries.slice(startIndex, startIndex + UPLOAD_BATCH_SIZE);
         const results = await uploader.api.uploadEntries(batch);
@@ -89,4 +85,17 @@ export async function uploadSessions(
             throw new Error(`demo session ${rejection.id} was rejected: ${rejection.errorCode}`);
         }
     }
+}
+
+/** Uploads the sessions as run by `uploader`, for themselves or for `golfer`. */
+export async function uploadSessions(
+    uploader: DemoAccount,
+    sessions: ScheduledSession[],
+    golfer: DemoAccount = uploader,
+): Promise<void> {
+    const owners = { golferId: golfer.userId, runById: uploader.userId };
+    const payloads = sessions.map((session) =>
+        generateSession({ ...session, ...owners, startedAt: calculateStartedAt(session) }),
+    );
+    await uploadSessionPayloads(uploader, payloads);
 }

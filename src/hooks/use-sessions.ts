@@ -1,5 +1,4 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { Putt, Session } from '@/domain';
@@ -7,15 +6,8 @@ import type { ActiveSession } from '@/storage/local-records';
 import { applySessionChanges } from '@/sync/apply-changes';
 
 import { useAccount } from './use-account';
+import { useFocusedValue } from './use-focused-value';
 import { useQueueEntries } from './use-sync';
-
-/** Returns `value` as it last was while the calling screen was in front. */
-function useFocusedValue<Value>(value: Value): Value {
-    const isFocused = useIsFocused();
-    const [focusedValue, setFocusedValue] = useState(value);
-    if (isFocused && focusedValue !== value) setFocusedValue(value);
-    return focusedValue;
-}
 
 /** Returns the user's saved sessions, newest first. A covered screen updates on focus. */
 export function useSessions(): Session[] {

@@ -4,6 +4,8 @@ import { useState } from 'react';
 
 /** New rows arrive at the top, where they must come into view. */
 const NO_SCROLL_ANCHOR = { disabled: true };
+/** By default the first screenful is laid out two rows at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 /** More rows than fit on a screen. */
 const SCREEN_ROW_COUNT = 16;
 
@@ -22,6 +24,7 @@ export function VirtualList<Item>({
             {...listProps}
             data={isFocused ? data : data.slice(0, topIndex + SCREEN_ROW_COUNT)}
             maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+            overrideProps={FIRST_DRAW}
             onViewableItemsChanged={({ viewableItems }) => {
                 if (isFocused) setTopIndex(viewableItems[0]?.index ?? 0);
             }}

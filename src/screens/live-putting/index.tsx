@@ -7,6 +7,7 @@ import { TitleBar } from '@/components/layout/title-bar';
 import { Fill } from '@/components/primitives/row';
 import { NoActiveSession } from '@/components/sessions/no-active-session';
 import { goHome } from '@/helpers/navigation';
+import { useFocusedValue } from '@/hooks/use-focused-value';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
 import { useActiveSession } from '@/hooks/use-sessions';
 import { useUnits } from '@/hooks/use-user';
@@ -34,7 +35,8 @@ function VoiceToggle() {
 }
 
 export function LivePuttingScreen() {
-    const session = useActiveSession();
+    // Saving removes the session while the summary covers this screen.
+    const session = useFocusedValue(useActiveSession());
     const units = useUnits();
     useScreenAwake();
     if (!session) return <NoActiveSession />;

@@ -1,10 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { getErrorCode } from '@/api/api-error';
 import { createSubmitKeyProps } from '@/components/forms/input-presets';
 import { SubmitButton } from '@/components/forms/submit-button';
 import { TextField } from '@/components/forms/text-field';
@@ -16,31 +14,21 @@ import { Row } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
 import { formatError } from '@/helpers/error-message';
 import { inviteCodeSchema } from '@/helpers/field-schemas';
-import { useAccount } from '@/hooks/use-account';
 import { t } from '@/locale';
 
 const redeemSchema = z.object({ code: inviteCodeSchema });
 
 /** My Coach for a golfer without a coach. `children` follow the form. */
-export function RedeemForm({ children }: PropsWithChildren) {
-    const { api, queries, queryClient } = useAccount();
-    const redeemMutation = useMutation({
-        mutationFn: (code: string) => api.redeemInvite(code),
-        onSuccess: (link) => queryClient.setQueryData(queries.coachLinks.queryKey, [link]),
-        // A request whose response was lost may still have created the link.
-        onError(error) {
-            if (getErrorCode(error) === 'no_connection')
-                void queryClient.invalidateQueries(queries.coachLinks);
-        },
-    });
+export function RedeemForm({
+    onRedeem,
+    children,
+}: PropsWithChildren<{ onRedeem(code: string): Promise<unknown> }>) {
     const { control, handleSubmit, setError } = useForm({
         resolver: zodResolver(redeemSchema),
         defaultValues: { code: '' },
     });
     const submitForm = handleSubmit(({ code }) =>
-        redeemMutation
-            .mutateAsync(code)
-            .catch((error) => setError('code', { message: formatError(error) })),
+        onRedeem(code).catch((error) => setError('code', { message: formatError(error) })),
     );
 
     return (

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { EmptyState } from '@/components/feedback/empty-state';
 import { PersonTag } from '@/components/sessions/person-tag';
 import { SessionReport } from '@/components/sessions/session-report';
@@ -27,7 +29,8 @@ function UnsavedReport({
 }
 
 function OwnReport(props: SummaryBodyProps) {
-    return <UnsavedReport {...props} golferSessions={useSessions()} />;
+    const [sessionsAtOpen] = useState(useSessions());
+    return <UnsavedReport {...props} golferSessions={sessionsAtOpen} />;
 }
 
 /** Compares with the student's sessions, when they can be fetched, and never with the coach's. */
