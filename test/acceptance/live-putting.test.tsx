@@ -113,6 +113,17 @@ describe('a mishit', () => {
     });
 });
 
+it('opens the sheet of a row that was recycled during a swipe', async () => {
+    const { fakeBall } = await launchLiveSession();
+    await rollPutts(fakeBall, [{}]);
+    await performAction(() => fireEvent(screen.getByTestId('putt-row'), 'swipeableOpenStartDrag'));
+    await rollPutts(fakeBall, repeatValue(30, {}));
+
+    await pressButton(/^Putt 31,/);
+
+    expect(screen.getByRole('button', { name: 'Mark as mishit' })).toBeOnTheScreen();
+});
+
 describe('a complete drill', () => {
     async function completeDrill() {
         const fixture = await launchLiveSession({ mode: 'startLine' });

@@ -82,7 +82,9 @@ export function PuttList({ exercise }: { exercise: Exercise }) {
                 data={[...putts].reverse()}
                 keyExtractor={(putt) => putt.id}
                 renderItem={({ item: putt }) => (
+                    // The key resets the swipe state when FlashList recycles the row.
                     <SwipeablePuttRow
+                        key={putt.id}
                         putt={putt}
                         units={units}
                         onOpen={setSelectedPuttId}

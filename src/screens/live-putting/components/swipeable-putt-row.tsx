@@ -51,10 +51,8 @@ export const SwipeablePuttRow = memo(function SwipeablePuttRow({
         if (!isSwipingRef.current) onOpen(putt.id);
     }
 
-    // The key stops the list from recycling a half-open row onto another putt.
     return (
         <Swipeable
-            key={putt.id}
             ref={swipeableRef}
             overshootRight={false}
             renderRightActions={() => <SwipeAction isRestore={putt.excluded} />}
