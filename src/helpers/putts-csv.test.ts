@@ -7,7 +7,7 @@ import { createPuttsCsv } from './putts-csv';
 
 function exportSession(overrides: Partial<SessionUpload>) {
     const session = createSessionWithPutts({ putts: createPutts([{}]), ...overrides });
-    return createPuttsCsv([session], () => session.putts);
+    return createPuttsCsv([session]);
 }
 
 function parseRows(csv: string) {

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import { type Putt, roundHalfUp, type Session } from '@/domain';
+import { type Putt, roundHalfUp, type Session, type SessionWithPutts } from '@/domain';
 import { t } from '@/locale';
 
 type CellReader = (session: Session, putt: Putt) => string | number | boolean | null;
@@ -36,13 +36,10 @@ const COLUMNS: Record<string, CellReader> = {
 };
 
 /** Returns one row for each putt, in metric units. */
-export function createPuttsCsv(
-    sessions: readonly Session[],
-    readPutts: (sessionId: string) => Putt[],
-): string {
+export function createPuttsCsv(sessions: readonly SessionWithPutts[]): string {
     const cellReaders = Object.values(COLUMNS);
     const data = sessions.flatMap((session) =>
-        readPutts(session.id).map((putt) => cellReaders.map((readCell) => readCell(session, putt))),
+        session.putts.map((putt) => cellReaders.map((readCell) => readCell(session, putt))),
     );
     const csv = unparse({ fields: Object.keys(COLUMNS), data }, CSV_OPTIONS);
     return BYTE_ORDER_MARK + csv;

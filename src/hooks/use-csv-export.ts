@@ -12,11 +12,17 @@ export function useCsvExport(fileName: string): UseMutationResult<void, Error, S
     const account = useAccount();
     const { sharing, crashReporter } = useServices();
     return useMutation({
-        mutationFn(sessions: Session[]) {
-            const csv = createPuttsCsv(sessions, (sessionId) =>
-                readSessionPutts(account, sessionId),
-            );
-            return sharing.shareCsvFile(fileName, csv);
+        mutationFn(summaries: Session[]) {
+            const sessions = summaries.map((summary) => ({
+                ...summary,
+                putts: readSessionPutts(account, summary.id),
+            }));
+            if (sessions.some(({ putts }) => putts.length === 0)) {
+                // A saved session reads as empty only if its putts are corrupt. A sync replaces them.
+                void account.syncWorker.requestSync();
+                throw new Error('putts.length must be at least 1 for every session, received 0');
+            }
+            return sharing.shareCsvFile(fileName, createPuttsCsv(sessions));
         },
         onError: (error) => reportFailure(crashReporter, 'export', error),
     });

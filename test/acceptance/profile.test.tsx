@@ -71,6 +71,34 @@ describe('Export my putts', () => {
     });
 });
 
+describe('Export my putts with corrupt putts in one session', () => {
+    async function exportCorruptSession() {
+        const { user, phone } = await setUpPhone();
+        const sessionId = await user.uploadSession();
+        await user.uploadSession();
+        await launchApp(phone, '/profile');
+        phone.openUserStore(user).set(`putts:${sessionId}`, '{');
+        await pressButton('Export my putts');
+        return phone.device;
+    }
+
+    it('shows an error instead of sharing an incomplete file', async () => {
+        const { services } = await exportCorruptSession();
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/could not be shared/);
+        expect(services.sharing.shareCsvFile).not.toHaveBeenCalled();
+    });
+
+    it('shares every putt on a second attempt', async () => {
+        const { services } = await exportCorruptSession();
+
+        await pressButton('Export my putts');
+
+        const [, csv = ''] = services.sharing.shareCsvFile.mock.lastCall ?? [];
+        expect(parse(csv, { header: true }).data).toHaveLength(20);
+    });
+});
+
 describe('Change password', () => {
     async function submitPasswordChange(currentPassword: string) {
         await enterText('Current password', currentPassword);
