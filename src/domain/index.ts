@@ -1,5 +1,6 @@
 export * from './advice';
 export * from './arithmetic';
+export * from './battery';
 export * from './best-scores';
 export * from './calendar';
 export * from './drills';

@@ -8,7 +8,6 @@ export interface NumberRange {
 
 export const DRILL_PUTT_COUNT = 10;
 export const MAX_SESSION_PUTT_COUNT = 200;
-export const LOW_BATTERY_THRESHOLD_PCT = 15;
 
 export const DEFAULT_STIMP = 10;
 export const STIMP_RANGE: NumberRange = { min: 6, max: 14, step: 0.5 };

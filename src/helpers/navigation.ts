@@ -2,11 +2,6 @@ import { router } from 'expo-router';
 
 import type { Exercise, PlanItem } from '@/domain';
 
-import { Emitter } from './emitter';
-
-/** Carries the result of Measure Green back to the setup form, which stays mounted beneath it. */
-export const measuredStimps = new Emitter<number>();
-
 interface SetupPrefill extends Partial<Exercise> {
     planItemId?: string;
     studentId?: string;

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { type Ball, LOW_BATTERY_THRESHOLD_PCT } from '@/domain';
+import { type Ball, isBatteryLow } from '@/domain';
 import type { ConnectionStatus } from '@/stores/ball-connection';
 
 import { useAccount } from './use-account';
@@ -13,10 +13,6 @@ export interface BallState {
     isConnected: boolean;
     /** The live level while connected, otherwise the last one seen. */
     batteryPct: number | null;
-}
-
-export function isBatteryLow(batteryPct: number | null): boolean {
-    return batteryPct !== null && batteryPct < LOW_BATTERY_THRESHOLD_PCT;
 }
 
 export function useBall(): BallState {

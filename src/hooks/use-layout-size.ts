@@ -1,7 +1,5 @@
 import { useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
-
-const SMALL_SCREEN_HEIGHT = 700;
+import type { LayoutChangeEvent } from 'react-native';
 
 interface LayoutSize {
     width: number;
@@ -13,9 +11,4 @@ interface LayoutSize {
 export function useLayoutSize(): LayoutSize {
     const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
     return { width, height, onLayout: (event) => setSize(event.nativeEvent.layout) };
-}
-
-/** Illustrations and display type shrink on a small screen, so that the content stays in view. */
-export function useIsSmallScreen(): boolean {
-    return useWindowDimensions().height < SMALL_SCREEN_HEIGHT;
 }

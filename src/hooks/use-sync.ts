@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
@@ -35,8 +34,4 @@ export function useSyncErrorCode(): ApiErrorCode | null {
 export function useSyncOnFocus(): void {
     const { syncWorker } = useAccount();
     useFocusEffect(useCallback(() => void syncWorker.requestSync(), [syncWorker]));
-}
-
-export function useRefetchOnFocus({ refetch }: UseQueryResult): void {
-    useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 }

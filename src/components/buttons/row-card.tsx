@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { Chevron } from '@/components/primitives/chevron';
+
 import { TouchableCard } from '../primitives/card';
-import { Icon } from '../primitives/icon';
 import { Fill } from '../primitives/row';
 import type { TouchableProps } from '../primitives/touchable';
 
@@ -10,10 +11,6 @@ interface RowCardProps extends Omit<TouchableProps, 'style' | 'children'> {
     leading: ReactNode;
     /** Replaces the chevron. */
     trailing?: ReactNode;
-}
-
-export function Chevron() {
-    return <Icon name="chevronRight" color="textSecondary" size={18} />;
 }
 
 /** A card that opens something: a badge, a few lines of text and a trailing value. */

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { countDaysBetween, type LocalDate, type PlanItem } from '@/domain';
@@ -11,7 +10,6 @@ import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 import type { ColorName } from '@/theme/colors';
 
-import { Icon } from '../primitives/icon';
 import { Fill, Row } from '../primitives/row';
 import { Text } from '../primitives/text';
 
@@ -21,16 +19,6 @@ function getUrgencyColor(dueDate: LocalDate, today: LocalDate): ColorName {
     const remainingDayCount = countDaysBetween(today, dueDate);
     if (remainingDayCount < 0) return 'error';
     return remainingDayCount <= DUE_SOON_DAY_COUNT ? 'warning' : 'textSecondary';
-}
-
-export function DoneMark({ isDone }: { isDone: boolean }) {
-    return (
-        <View style={styles.markArea}>
-            <View style={styles.mark(isDone)}>
-                {isDone && <Icon name="check" color="onAccent" size={16} />}
-            </View>
-        </View>
-    );
 }
 
 /** `children` are the item's action. */
@@ -67,19 +55,4 @@ export function PlanItemRow({
 const styles = StyleSheet.create((theme) => ({
     row: { paddingVertical: 10 },
     text: { paddingRight: theme.spacing.smallGap },
-    markArea: {
-        width: theme.sizes.touchTarget,
-        height: theme.sizes.touchTarget,
-        justifyContent: 'center',
-    },
-    mark: (isDone: boolean) => ({
-        width: 28,
-        height: 28,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: theme.radii.pill,
-        borderWidth: 2,
-        borderColor: isDone ? theme.colors.accent : theme.colors.textSecondary,
-        backgroundColor: isDone ? theme.colors.accent : theme.colors.surface,
-    }),
 }));

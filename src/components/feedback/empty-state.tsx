@@ -2,34 +2,14 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { CenteredMessage, type MessageProps } from './centered-message';
 import { IconBadge } from '../primitives/badge';
 import type { IconName } from '../primitives/icons';
-import { Text } from '../primitives/text';
-
-interface MessageProps {
-    title: string;
-    message?: string;
-}
 
 export interface EmptyStateProps extends MessageProps {
     icon: IconName;
     /** Gives the icon the accent, for a success or an invitation to begin. */
     isPositive?: boolean;
-}
-
-export function CenteredMessage({ title, message }: MessageProps) {
-    return (
-        <View style={styles.message}>
-            <Text role="heading" variant="metric" isCentered>
-                {title}
-            </Text>
-            {message && (
-                <Text color="textSecondary" isCentered>
-                    {message}
-                </Text>
-            )}
-        </View>
-    );
 }
 
 /** `children` are the actions that lead on. */
@@ -64,5 +44,4 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radii.pill,
         backgroundColor: isPositive ? theme.colors.accentSurface : theme.colors.surface,
     }),
-    message: { alignSelf: 'center', maxWidth: 310, gap: theme.spacing.smallGap },
 }));

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { NumberRange } from '@/domain';
 import { parseDecimal, stepNumber } from '@/helpers/number-input';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { t } from '@/locale';
 
 import { FieldError } from './field-error';

@@ -20,11 +20,6 @@ export function PageContent({ children }: PropsWithChildren) {
     return <View style={styles.content}>{children}</View>;
 }
 
-/** Holds controls that stay in place above a list. */
-export function Toolbar({ children }: PropsWithChildren) {
-    return <View style={styles.toolbar}>{children}</View>;
-}
-
 export function ScrollBody({
     refreshControl,
     children,
@@ -58,5 +53,4 @@ export function FormBody({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
     content: { ...PAGE_PADDING, flexGrow: 1, gap: spacing.gap },
-    toolbar: { ...PAGE_PADDING, paddingBottom: 4, gap: spacing.gap },
 });

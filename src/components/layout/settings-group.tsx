@@ -2,10 +2,10 @@ import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'reac
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { Chevron } from '@/components/primitives/chevron';
 import { joinPhrases } from '@/helpers/format-text';
 import type { ColorName } from '@/theme/colors';
 
-import { Chevron } from '../buttons/row-card';
 import { Card } from '../primitives/card';
 import { Divider } from '../primitives/divider';
 import { Icon } from '../primitives/icon';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { formatQuantity, type Quantity } from '@/helpers/format-measurements';
 import { joinPhrases } from '@/helpers/format-text';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import type { ColorName } from '@/theme/colors';
 import type { TextVariant } from '@/theme/typography';
 

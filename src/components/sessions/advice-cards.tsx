@@ -1,14 +1,12 @@
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { ADVICE_DRILL_MODES, type AdviceCode, type Exercise } from '@/domain';
+import { ADVICE_DRILL_MODES } from '@/domain';
 import { type AdvisedSession, explainAdvice } from '@/helpers/explain-advice';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
+import { type AdviceLineProps, type DrillAction, DrillButton } from './drill-button';
 import { MODE_ICONS } from './session-options';
-import { Button } from '../buttons/button';
-import type { ButtonVariant } from '../buttons/button-colors';
 import { IconBadge } from '../primitives/badge';
 import { Card } from '../primitives/card';
 import { Icon } from '../primitives/icon';
@@ -28,39 +26,6 @@ const LATER_CARD = {
     text: 'textPrimary',
     button: 'secondary',
 } as const;
-
-export interface DrillAction {
-    /** Without it, the button shows the drill's name. */
-    formatTitle?(drillName: string): string;
-    onOpenDrill(exercise: Exercise): void;
-}
-
-interface AdviceLineProps {
-    code: AdviceCode;
-    session: AdvisedSession;
-}
-
-export function DrillButton({
-    code,
-    session,
-    variant,
-    formatTitle,
-    onOpenDrill,
-}: AdviceLineProps & DrillAction & { variant: ButtonVariant }) {
-    const mode = ADVICE_DRILL_MODES[code];
-    const drillName = t(`drills.names.${mode}`);
-    return (
-        <View style={styles.action}>
-            <Button
-                title={formatTitle?.(drillName) ?? drillName}
-                trailingIcon="arrowRight"
-                variant={variant}
-                isCompact
-                onPress={() => onOpenDrill({ mode, targetDistanceM: session.targetDistanceM })}
-            />
-        </View>
-    );
-}
 
 function AdviceCard({ code, session, ...drillAction }: AdviceLineProps & DrillAction) {
     const explanation = explainAdvice(code, session, useUnits());
@@ -104,5 +69,4 @@ export function AdviceCards({
 
 const styles = StyleSheet.create({
     tip: { alignItems: 'flex-start' },
-    action: { alignItems: 'flex-start' },
 });

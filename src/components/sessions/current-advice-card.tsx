@@ -7,13 +7,14 @@ import { joinDetails } from '@/helpers/format-text';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
-import { type DrillAction, DrillButton } from './advice-cards';
+import { type DrillAction, DrillButton } from './drill-button';
 import { Card } from '../primitives/card';
 import { Text } from '../primitives/text';
 
-interface CurrentAdviceCardProps extends Partial<DrillAction> {
+interface CurrentAdviceCardProps {
     caption: string;
     latestSession: Session;
+    onOpenDrill?: DrillAction['onOpenDrill'];
 }
 
 export function CurrentAdviceCard({ caption, latestSession, onOpenDrill }: CurrentAdviceCardProps) {

@@ -13,7 +13,7 @@ import {
     getStartLineQuantity,
 } from '@/helpers/format-measurements';
 import { joinPhrases } from '@/helpers/format-text';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { t } from '@/locale';
 
 import { Row } from '../primitives/row';

@@ -5,7 +5,7 @@ import type { Putt, Session } from '@/domain';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
-import type { DrillAction } from './advice-cards';
+import type { DrillAction } from './drill-button';
 import { PersonTag } from './person-tag';
 import { PuttRow } from './putt-row';
 import { PuttSheet } from './putt-sheet';
@@ -13,7 +13,7 @@ import { SessionReport } from './session-report';
 import { PageContent } from '../layout/scroll-body';
 import { SectionHeader } from '../layout/section-header';
 
-interface SavedSessionProps extends DrillAction {
+interface SavedSessionProps extends Pick<DrillAction, 'onOpenDrill'> {
     session: Session;
     putts: Putt[];
     golferSessions: readonly Session[];

@@ -4,7 +4,7 @@ import { compareWithEarlierDrills, type Session } from '@/domain';
 import type { AdvisedSession } from '@/helpers/explain-advice';
 import { formatExercise } from '@/helpers/format-sessions';
 import { joinDetails } from '@/helpers/format-text';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 

@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { calculatePuttStatistics, type Putt, type Session } from '@/domain';
 import { t } from '@/locale';
 
-import { AdviceCards, type DrillAction } from './advice-cards';
+import { AdviceCards } from './advice-cards';
+import type { DrillAction } from './drill-button';
 import { type ReportedSession, SessionHeadline } from './session-headline';
 import { AveragesCard, DispersionCard } from './statistics-cards';
 import { GreenPlot } from '../charts/green-plot';

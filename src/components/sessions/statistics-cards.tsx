@@ -1,9 +1,4 @@
-import {
-    getMetricValue,
-    type PuttStatistics,
-    type SessionStatistics,
-    TREND_METRICS,
-} from '@/domain';
+import type { PuttStatistics } from '@/domain';
 import type { AdvisedSession } from '@/helpers/explain-advice';
 import {
     formatAngle,
@@ -15,27 +10,18 @@ import {
     getSpinQuantity,
     getStartLineQuantity,
 } from '@/helpers/format-measurements';
-import { formatMetricValue } from '@/helpers/format-sessions';
 import { NO_VALUE } from '@/helpers/format-text';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
+import { listTrendFigures } from './trend-figures';
 import { Card } from '../primitives/card';
-import { FigureGrid, type LabelledQuantity } from '../primitives/figure';
+import { FigureGrid } from '../primitives/figure';
 import { Text } from '../primitives/text';
 
 interface StatisticsProps {
     session: AdvisedSession;
     puttStatistics: PuttStatistics;
-}
-
-/** Returns the figures that Progress charts, less those that `session` does not measure. */
-export function listTrendFigures(session: SessionStatistics): LabelledQuantity[] {
-    return TREND_METRICS.flatMap((metric) => {
-        const value = getMetricValue(session, metric);
-        if (value === null) return [];
-        return { label: t(`statistics.${metric}`), value: formatMetricValue(metric, value) };
-    });
 }
 
 export function AveragesCard({ session, puttStatistics }: StatisticsProps) {

@@ -3,13 +3,13 @@ import { useState } from 'react';
 
 import { Button } from '@/components/buttons/button';
 import { EmptyState } from '@/components/feedback/empty-state';
-import { ListSkeleton } from '@/components/feedback/query-placeholder';
+import { ListSkeleton } from '@/components/feedback/list-skeleton';
 import { RestoreBanner } from '@/components/feedback/sync-banners';
 import { DateFilter } from '@/components/history/date-filter';
 import { ModeFilter } from '@/components/history/mode-filter';
 import { SessionList } from '@/components/history/session-list';
-import { Toolbar } from '@/components/layout/scroll-body';
 import { TabScreen } from '@/components/layout/tab-screen';
+import { Toolbar } from '@/components/layout/toolbar';
 import type { SessionFilter } from '@/domain';
 import { openSessionSetup } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { Button } from '@/components/buttons/button';
 import { EmptyState } from '@/components/feedback/empty-state';
-import { ListSkeleton } from '@/components/feedback/query-placeholder';
+import { ListSkeleton } from '@/components/feedback/list-skeleton';
 import { RestoreBanner } from '@/components/feedback/sync-banners';
 import { SyncNotice } from '@/components/feedback/sync-notice';
 import { ScrollBody } from '@/components/layout/scroll-body';
@@ -11,7 +11,8 @@ import { Row } from '@/components/primitives/row';
 import { CurrentAdviceCard } from '@/components/sessions/current-advice-card';
 import type { Session } from '@/domain';
 import { openLivePutting, openSessionSetup } from '@/helpers/navigation';
-import { useActiveSession, useIsHistoryComplete, useSessions } from '@/hooks/use-sessions';
+import { useActiveSession } from '@/hooks/use-active-session';
+import { useIsHistoryComplete, useSessions } from '@/hooks/use-sessions';
 import { useSyncOnFocus } from '@/hooks/use-sync';
 import { t } from '@/locale';
 

@@ -7,9 +7,9 @@ import { TitleBar } from '@/components/layout/title-bar';
 import { Fill } from '@/components/primitives/row';
 import { NoActiveSession } from '@/components/sessions/no-active-session';
 import { goHome } from '@/helpers/navigation';
+import { useActiveSession } from '@/hooks/use-active-session';
 import { useFocusedValue } from '@/hooks/use-focused-value';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
-import { useActiveSession } from '@/hooks/use-sessions';
 import { useUnits } from '@/hooks/use-user';
 import { useVoiceSetting } from '@/hooks/use-voice-setting';
 import { t } from '@/locale';
@@ -18,7 +18,7 @@ import { LatestPuttCard } from './components/latest-putt-card';
 import { LiveControls } from './components/live-controls';
 import { LiveNotices } from './components/live-notices';
 import { PuttList } from './components/putt-list';
-import { formatLiveTitle } from './lead-reading';
+import { formatLiveTitle } from './format-titles';
 
 function VoiceToggle() {
     const { isVoiceEnabled, toggleVoice } = useVoiceSetting();

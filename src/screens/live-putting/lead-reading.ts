@@ -9,7 +9,6 @@ import {
 import {
     formatLengthError,
     formatPaceDifference,
-    formatTarget,
     getStartLineQuantity,
     type Quantity,
 } from '@/helpers/format-measurements';
@@ -24,13 +23,6 @@ export const LEAD_READINGS: Record<SessionMode, PuttReading> = {
     startLine: 'startLine',
     consistency: 'speed',
 };
-
-export function formatLiveTitle({ mode, targetDistanceM }: Exercise, units: Units): string {
-    if (targetDistanceM !== null)
-        return t('live.target', { target: formatTarget(targetDistanceM, units) });
-    if (mode === 'startLine') return t('live.target', { target: `±${ON_LINE_LIMIT_DEG}°` });
-    return t(mode === 'consistency' ? 'live.samePace' : 'modes.free');
-}
 
 export function getLeadQuantity(putt: Putt, mode: SessionMode, units: Units): Quantity {
     if (mode === 'startLine') return getStartLineQuantity(putt.startLineDeg, 'sides');

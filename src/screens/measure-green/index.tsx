@@ -1,6 +1,6 @@
 import { UnsavedChangesGuard } from '@/components/overlays/unsaved-changes-guard';
+import { useSuspendedRecording } from '@/hooks/use-active-session';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
-import { useSuspendedRecording } from '@/hooks/use-sessions';
 
 import { ResultStep } from './components/result-step';
 import { RollsStep } from './components/rolls-step';

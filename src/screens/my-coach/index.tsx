@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { getErrorCode } from '@/api/api-error';
-import { EmptyState } from '@/components/feedback/empty-state';
+import { NoPlans } from '@/components/coaching/no-plans';
 import { InlineQueryPlaceholder } from '@/components/feedback/query-placeholder';
 import { FieldError } from '@/components/forms/field-error';
 import { ScrollBody } from '@/components/layout/scroll-body';
@@ -39,14 +39,7 @@ export function MyCoachScreen() {
                     <FieldError message={t('errors.already_linked')} isInset />
                 )}
                 <OwnPlans plans={plans} />
-                {link && plans.length === 0 && (
-                    <EmptyState
-                        icon="clipboardList"
-                        isPositive
-                        title={t('plans.emptyTitle')}
-                        message={t('myCoach.noPlansMessage')}
-                    />
-                )}
+                {link && plans.length === 0 && <NoPlans message={t('myCoach.noPlansMessage')} />}
             </ScrollBody>
         </StackScreen>
     );

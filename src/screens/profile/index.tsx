@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { formatLiveBattery } from '@/components/ball/ball-status';
+import { formatLiveBattery } from '@/components/ball/format-ball-status';
 import { RowCard } from '@/components/buttons/row-card';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { SettingsButton, SettingsGroup } from '@/components/layout/settings-group';

@@ -2,7 +2,7 @@ import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 
 import { MessageScreen } from '@/components/feedback/message-screen';
-import { useActiveSession } from '@/hooks/use-sessions';
+import { useActiveSession } from '@/hooks/use-active-session';
 import { t } from '@/locale';
 
 import { SetupForm } from './components/setup-form';

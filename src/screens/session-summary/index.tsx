@@ -9,7 +9,7 @@ import { NoActiveSession } from '@/components/sessions/no-active-session';
 import type { Putt } from '@/domain';
 import { goBack } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
-import { useSuspendedRecording } from '@/hooks/use-sessions';
+import { useSuspendedRecording } from '@/hooks/use-active-session';
 import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locale';
 import type { ActiveSession } from '@/storage/local-records';

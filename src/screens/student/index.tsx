@@ -7,16 +7,17 @@ import { LinkedStudent } from '@/components/coaching/linked-student';
 import { UnlinkSheet } from '@/components/coaching/unlink-sheet';
 import { createOptions } from '@/components/forms/option';
 import { SegmentedControl } from '@/components/forms/segmented-control';
-import { Toolbar } from '@/components/layout/scroll-body';
 import { StackScreen } from '@/components/layout/stack-screen';
+import { Toolbar } from '@/components/layout/toolbar';
 import { Row } from '@/components/primitives/row';
 import type { Student } from '@/domain';
 import { openSessionSetup } from '@/helpers/navigation';
 import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locale';
 
+import { StudentHistory } from './components/student-history';
 import { StudentPlans } from './components/student-plans';
-import { StudentHistory, StudentProgress } from './components/student-sessions';
+import { StudentProgress } from './components/student-progress';
 
 const viewSchema = z.enum(['history', 'progress', 'plans']);
 

@@ -5,17 +5,17 @@ import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryPlaceholder } from '@/components/feedback/query-placeholder';
 import { SyncNotice } from '@/components/feedback/sync-notice';
 import { CardList } from '@/components/layout/card-list';
-import { Toolbar } from '@/components/layout/scroll-body';
 import { TabScreen } from '@/components/layout/tab-screen';
+import { Toolbar } from '@/components/layout/toolbar';
 import { matchesSearch, sortByName } from '@/helpers/names';
 import { useStudentsQuery } from '@/hooks/use-coaching';
-import { useRefetchOnFocus } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
 import { t } from '@/locale';
 
 import { InviteButton } from './components/invite-button';
 import { SearchField } from './components/search-field';
 import { StudentCard } from './components/student-card';
+import { useRefetchOnFocus } from './hooks/use-refetch-on-focus';
 
 function NoStudents() {
     return (

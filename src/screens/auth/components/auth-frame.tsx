@@ -11,7 +11,7 @@ import { FormScrollView, PageContent } from '@/components/layout/scroll-body';
 import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
 import { joinSentences } from '@/helpers/format-text';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 
 import { Logo } from './logo';
 

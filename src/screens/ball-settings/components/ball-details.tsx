@@ -1,5 +1,5 @@
 import { BallIllustration } from '@/components/ball/ball-illustration';
-import { CenteredMessage } from '@/components/feedback/empty-state';
+import { CenteredMessage } from '@/components/feedback/centered-message';
 import { SettingsButton, SettingsGroup, SettingsValue } from '@/components/layout/settings-group';
 import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
 import { forgetBall } from '@/crud/ball';
@@ -9,7 +9,7 @@ import { formatBattery } from '@/helpers/format-measurements';
 import { openPairBall } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
 import { useBall } from '@/hooks/use-ball';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { useLocalWrite } from '@/hooks/use-local-write';
 import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locale';

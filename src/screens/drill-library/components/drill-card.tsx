@@ -2,9 +2,9 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Chevron } from '@/components/buttons/row-card';
 import { IconBadge } from '@/components/primitives/badge';
 import { Card } from '@/components/primitives/card';
+import { Chevron } from '@/components/primitives/chevron';
 import { Fill, Row } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
 import { Touchable } from '@/components/primitives/touchable';
@@ -12,7 +12,7 @@ import { MODE_ICONS } from '@/components/sessions/session-options';
 import { type DrillMode, findBestScore, type Session } from '@/domain';
 import { joinPhrases, NO_VALUE } from '@/helpers/format-text';
 import { openSessionSetup } from '@/helpers/navigation';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { t } from '@/locale';
 
 interface DrillCardProps {

@@ -5,7 +5,7 @@ import { selectIncludedPutts } from '@/domain';
 import { formatExercise } from '@/helpers/format-sessions';
 import { joinDetails } from '@/helpers/format-text';
 import { openLivePutting } from '@/helpers/navigation';
-import { useActivePutts } from '@/hooks/use-sessions';
+import { useActivePutts } from '@/hooks/use-active-session';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 import type { ActiveSession } from '@/storage/local-records';

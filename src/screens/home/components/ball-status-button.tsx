@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native-unistyles';
 
-import {
-    BALL_STATUS_COLORS,
-    BallStatusIcon,
-    formatBallStatus,
-} from '@/components/ball/ball-status';
+import { BALL_STATUS_COLORS, BallStatusIcon } from '@/components/ball/ball-status-icon';
+import { formatBallStatus } from '@/components/ball/format-ball-status';
 import { Pill } from '@/components/primitives/pill';
 import { Touchable } from '@/components/primitives/touchable';
 import { useBall } from '@/hooks/use-ball';

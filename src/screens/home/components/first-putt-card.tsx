@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { BallIllustration } from '@/components/ball/ball-illustration';
 import { Button } from '@/components/buttons/button';
-import { CenteredMessage } from '@/components/feedback/empty-state';
+import { CenteredMessage } from '@/components/feedback/centered-message';
 import { Card } from '@/components/primitives/card';
 import { openPairBall, openSessionSetup } from '@/helpers/navigation';
 import { useBall } from '@/hooks/use-ball';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { t } from '@/locale';
 
 export function FirstPuttCard() {

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
-import { Chevron } from '@/components/buttons/row-card';
 import { TouchableCard } from '@/components/primitives/card';
+import { Chevron } from '@/components/primitives/chevron';
 import { FigureGrid } from '@/components/primitives/figure';
 import { Fill, Row } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
-import { listTrendFigures } from '@/components/sessions/statistics-cards';
+import { listTrendFigures } from '@/components/sessions/trend-figures';
 import { getLocalDate, type Session } from '@/domain';
 import { formatRelativeDay } from '@/helpers/format-dates';
 import { formatExercise } from '@/helpers/format-sessions';

@@ -5,7 +5,7 @@ import { getRestoreBlocker, type Putt } from '@/domain';
 import { useAccount } from '@/hooks/use-account';
 import { t } from '@/locale';
 
-import { formatToggleTitle } from './swipeable-putt-row';
+import { formatToggleTitle } from '../format-titles';
 
 interface ActivePuttSheetProps {
     putt: Putt;

@@ -8,8 +8,8 @@ import { Text } from '@/components/primitives/text';
 import type { Exercise } from '@/domain';
 import { getPuttQuantities, PUTT_READINGS } from '@/helpers/format-sessions';
 import { NO_VALUE } from '@/helpers/format-text';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
-import { useActivePutts } from '@/hooks/use-sessions';
+import { useActivePutts } from '@/hooks/use-active-session';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 

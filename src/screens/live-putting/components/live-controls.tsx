@@ -1,12 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native-unistyles';
 
-import {
-    BALL_STATUS_COLORS,
-    BallStatusIcon,
-    formatBallStatus,
-    formatLiveBattery,
-} from '@/components/ball/ball-status';
+import { BALL_STATUS_COLORS, BallStatusIcon } from '@/components/ball/ball-status-icon';
+import { formatBallStatus, formatLiveBattery } from '@/components/ball/format-ball-status';
 import { Button } from '@/components/buttons/button';
 import { IconButton } from '@/components/buttons/icon-button';
 import { Row } from '@/components/primitives/row';

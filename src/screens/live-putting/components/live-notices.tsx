@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { Banner, type BannerProps } from '@/components/feedback/banner';
-import { Toolbar } from '@/components/layout/scroll-body';
+import { Toolbar } from '@/components/layout/toolbar';
 import { openPairBall } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
 import { useBall } from '@/hooks/use-ball';

@@ -1,15 +1,16 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 
 import { GreenPlot } from '@/components/charts/green-plot';
-import { PageContent, Toolbar } from '@/components/layout/scroll-body';
+import { PageContent } from '@/components/layout/scroll-body';
+import { Toolbar } from '@/components/layout/toolbar';
 import { VirtualList } from '@/components/layout/virtual-list';
 import { Fill } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
 import { AveragesRow } from '@/components/sessions/putt-row';
 import { clampToRange, type Exercise, isDrillComplete, type Putt } from '@/domain';
 import { useAccount } from '@/hooks/use-account';
+import { useActivePutts } from '@/hooks/use-active-session';
 import { useLayoutSize } from '@/hooks/use-layout-size';
-import { useActivePutts } from '@/hooks/use-sessions';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 

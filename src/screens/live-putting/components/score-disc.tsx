@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '@/components/primitives/text';
 import { calculateSpeedSpread, type Putt, selectIncludedPutts, type SessionMode } from '@/domain';
 import { formatPercent, formatQuantity, type Quantity } from '@/helpers/format-measurements';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { t } from '@/locale';
 
 /** A consistency putt has no score of its own, so the disc shows the running spread. */

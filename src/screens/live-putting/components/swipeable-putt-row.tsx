@@ -9,6 +9,8 @@ import { PuttRow } from '@/components/sessions/putt-row';
 import type { Putt, Units } from '@/domain';
 import { t } from '@/locale';
 
+import { formatToggleTitle } from '../format-titles';
+
 function SwipeAction({ isRestore }: { isRestore: boolean }) {
     const color = isRestore ? 'onAccent' : 'white';
     return (
@@ -19,10 +21,6 @@ function SwipeAction({ isRestore }: { isRestore: boolean }) {
             </Text>
         </Row>
     );
-}
-
-export function formatToggleTitle(putt: Putt): string {
-    return t(putt.excluded ? 'putt.restorePutt' : 'putt.markMishit');
 }
 
 interface SwipeablePuttRowProps {

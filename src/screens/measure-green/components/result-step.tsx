@@ -9,7 +9,8 @@ import { Card } from '@/components/primitives/card';
 import { Text } from '@/components/primitives/text';
 import { classifyGreenSpeed, type GreenMeasurement } from '@/domain';
 import { formatDecimal } from '@/helpers/format-measurements';
-import { goBack, measuredStimps } from '@/helpers/navigation';
+import { measuredStimps } from '@/helpers/measured-stimps';
+import { goBack } from '@/helpers/navigation';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 

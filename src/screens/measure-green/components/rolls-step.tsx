@@ -1,11 +1,11 @@
 import { range } from 'd3-array';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { BallFooter } from '@/components/ball/ball-footer';
 import { BallIllustration } from '@/components/ball/ball-illustration';
-import { BallStatusLine } from '@/components/ball/ball-status-line';
 import { Button } from '@/components/buttons/button';
 import { IconButton } from '@/components/buttons/icon-button';
-import { CenteredMessage } from '@/components/feedback/empty-state';
+import { CenteredMessage } from '@/components/feedback/centered-message';
 import { TextField } from '@/components/forms/text-field';
 import { FormBody } from '@/components/layout/scroll-body';
 import { StackScreen } from '@/components/layout/stack-screen';
@@ -13,9 +13,8 @@ import { Row } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
 import { MEASUREMENT_PUTT_COUNT } from '@/domain';
 import { formatQuantity, getSpeedQuantity } from '@/helpers/format-measurements';
-import { openPairBall } from '@/helpers/navigation';
 import { useBall } from '@/hooks/use-ball';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
@@ -71,18 +70,13 @@ export function RollsStep({ control, rolls, removeRoll, calculateResult }: Green
     const hasAllRolls = rolls.length === MEASUREMENT_PUTT_COUNT;
 
     const footer = (
-        <>
-            <BallStatusLine />
-            {isConnected || hasAllRolls ? (
-                <Button
-                    title={t('measure.calculate')}
-                    isDisabled={!hasAllRolls}
-                    onPress={calculateResult}
-                />
-            ) : (
-                <Button title={t('setup.pairToStart')} icon="bluetooth" onPress={openPairBall} />
-            )}
-        </>
+        <BallFooter needsPairing={!isConnected && !hasAllRolls}>
+            <Button
+                title={t('measure.calculate')}
+                isDisabled={!hasAllRolls}
+                onPress={calculateResult}
+            />
+        </BallFooter>
     );
     return (
         <StackScreen title={t('measure.title')} footer={footer}>

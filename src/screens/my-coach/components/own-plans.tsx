@@ -1,6 +1,7 @@
 import { Button } from '@/components/buttons/button';
+import { DoneMark } from '@/components/coaching/done-mark';
 import { PlanCard } from '@/components/coaching/plan-card';
-import { DoneMark, PlanItemRow } from '@/components/coaching/plan-item-row';
+import { PlanItemRow } from '@/components/coaching/plan-item-row';
 import { SectionHeader } from '@/components/layout/section-header';
 import { Touchable } from '@/components/primitives/touchable';
 import { updatePlanItem } from '@/crud/plans';

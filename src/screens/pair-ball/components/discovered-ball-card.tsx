@@ -1,14 +1,15 @@
 import { ActivityIndicator } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { Chevron, RowCard } from '@/components/buttons/row-card';
+import { RowCard } from '@/components/buttons/row-card';
 import { IconBadge } from '@/components/primitives/badge';
+import { Chevron } from '@/components/primitives/chevron';
 import { Icon } from '@/components/primitives/icon';
 import { Row } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
+import { isBatteryLow } from '@/domain';
 import { formatBattery } from '@/helpers/format-measurements';
 import { joinPhrases } from '@/helpers/format-text';
-import { isBatteryLow } from '@/hooks/use-ball';
 import { t } from '@/locale';
 import type { DiscoveredBall } from '@/services/ball/ball-transport';
 

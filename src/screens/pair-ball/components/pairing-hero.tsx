@@ -2,9 +2,10 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { BallIllustration } from '@/components/ball/ball-illustration';
-import { CenteredMessage, EmptyState } from '@/components/feedback/empty-state';
+import { CenteredMessage } from '@/components/feedback/centered-message';
+import { EmptyState } from '@/components/feedback/empty-state';
 import type { IconName } from '@/components/primitives/icons';
-import { useIsSmallScreen } from '@/hooks/use-layout-size';
+import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { t } from '@/locale';
 
 import type { PairingStatus } from '../hooks/use-pairing';

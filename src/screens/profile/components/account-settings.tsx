@@ -5,8 +5,8 @@ import { SettingsButton, SettingsGroup } from '@/components/layout/settings-grou
 import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
 import { joinSentences } from '@/helpers/format-text';
 import { useAccount } from '@/hooks/use-account';
+import { useActiveSession } from '@/hooks/use-active-session';
 import { useAppStores } from '@/hooks/use-services';
-import { useActiveSession } from '@/hooks/use-sessions';
 import { useSheet } from '@/hooks/use-sheet';
 import { useQueueEntries } from '@/hooks/use-sync';
 import { t } from '@/locale';

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -15,13 +16,7 @@ import { t } from '@/locale';
 
 import type { SetupControl } from '../setup-schema';
 
-export function NumbersCard({
-    control,
-    onMeasureGreen,
-}: {
-    control: SetupControl;
-    onMeasureGreen(): void;
-}) {
+export function NumbersCard({ control }: { control: SetupControl }) {
     const [mode, stimpText] = useWatch({ control, name: ['mode', 'stimp'] });
     const stimp = parseDecimal(stimpText);
     const greenSpeed = stimp !== null && t(`setup.greenSpeeds.${classifyGreenSpeed(stimp)}`);
@@ -43,7 +38,7 @@ export function NumbersCard({
                 />
                 <Touchable
                     label={t('setup.measureGreen')}
-                    onPress={onMeasureGreen}
+                    onPress={() => router.navigate('/practice/measure-green')}
                     style={styles.link}
                 >
                     <Text variant="captionStrong" color="accentText">

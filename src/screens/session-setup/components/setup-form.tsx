@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import { useController, useWatch } from 'react-hook-form';
 
-import { BallStatusLine } from '@/components/ball/ball-status-line';
+import { BallFooter } from '@/components/ball/ball-footer';
 import { Button } from '@/components/buttons/button';
 import { Banner } from '@/components/feedback/banner';
 import { SegmentedControl } from '@/components/forms/segmented-control';
@@ -12,7 +11,6 @@ import { UnsavedChangesGuard } from '@/components/overlays/unsaved-changes-guard
 import { SURFACE_OPTIONS } from '@/components/sessions/session-options';
 import { formatRounds } from '@/helpers/format-plans';
 import { joinDetails } from '@/helpers/format-text';
-import { openPairBall } from '@/helpers/navigation';
 import { useBall } from '@/hooks/use-ball';
 import { useUser } from '@/hooks/use-user';
 import { t } from '@/locale';
@@ -30,14 +28,9 @@ export function SetupForm() {
     const note = useWatch({ control, name: 'note' });
 
     const footer = (
-        <>
-            <BallStatusLine />
-            {isConnected ? (
-                <Button title={t('setup.start')} onPress={submitForm} />
-            ) : (
-                <Button title={t('setup.pairToStart')} icon="bluetooth" onPress={openPairBall} />
-            )}
-        </>
+        <BallFooter needsPairing={!isConnected}>
+            <Button title={t('setup.start')} onPress={submitForm} />
+        </BallFooter>
     );
     return (
         <StackScreen title={t('setup.title')} isEditor footer={footer}>
@@ -52,10 +45,7 @@ export function SetupForm() {
                 )}
                 {role === 'coach' && <GolferField control={control} />}
                 <ModeField control={control} />
-                <NumbersCard
-                    control={control}
-                    onMeasureGreen={() => router.navigate('/practice/measure-green')}
-                />
+                <NumbersCard control={control} />
                 <SegmentedControl
                     label={t('setup.surface')}
                     options={SURFACE_OPTIONS}

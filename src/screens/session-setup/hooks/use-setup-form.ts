@@ -8,7 +8,7 @@ import {
     listOpenPlanItems,
     type PlanItem,
 } from '@/domain';
-import { measuredStimps } from '@/helpers/navigation';
+import { measuredStimps } from '@/helpers/measured-stimps';
 import { parseDecimal } from '@/helpers/number-input';
 import { useAccount } from '@/hooks/use-account';
 import { useLocalWrite } from '@/hooks/use-local-write';

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { ignoreNotFound } from '@/api/api-error';
 import { Button } from '@/components/buttons/button';
+import { DoneMark } from '@/components/coaching/done-mark';
+import { NoPlans } from '@/components/coaching/no-plans';
 import { PlanCard } from '@/components/coaching/plan-card';
-import { DoneMark, PlanItemRow } from '@/components/coaching/plan-item-row';
-import { EmptyState } from '@/components/feedback/empty-state';
+import { PlanItemRow } from '@/components/coaching/plan-item-row';
 import { QueryPlaceholder } from '@/components/feedback/query-placeholder';
 import { CardList } from '@/components/layout/card-list';
 import { ConfirmSheet } from '@/components/overlays/confirm-sheet';
@@ -69,14 +70,7 @@ export function StudentPlans({ studentId }: { studentId: string }) {
                         />
                     </PlanCard>
                 )}
-                emptyState={
-                    <EmptyState
-                        icon="clipboardList"
-                        isPositive
-                        title={t('plans.emptyTitle')}
-                        message={t('student.noPlansMessage')}
-                    />
-                }
+                emptyState={<NoPlans message={t('student.noPlansMessage')} />}
                 onRefresh={plansQuery.refetch}
             />
             {planIdToDelete && (

@@ -1,10 +1,7 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { formatBattery } from '@/helpers/format-measurements';
-import { joinDetails } from '@/helpers/format-text';
-import type { BallState, BallStatus } from '@/hooks/use-ball';
-import { t } from '@/locale';
+import type { BallStatus } from '@/hooks/use-ball';
 
 import { Icon } from '../primitives/icon';
 
@@ -20,16 +17,6 @@ const BALL_STATUS_ICONS = {
     disconnected: 'bluetoothOff',
     lowBattery: 'batteryLow',
 } as const;
-
-/** Returns null unless the ball is connected and has reported its battery. */
-export function formatLiveBattery({ isConnected, batteryPct }: BallState): string | null {
-    return isConnected && batteryPct !== null ? formatBattery(batteryPct) : null;
-}
-
-/** Returns "Connected · 82%". */
-export function formatBallStatus(ballState: BallState): string {
-    return joinDetails(t(`ball.statuses.${ballState.status}`), formatLiveBattery(ballState));
-}
 
 export function BallStatusIcon({ status }: { status: BallStatus }) {
     if (status === 'connected') return <View style={styles.dot} />;

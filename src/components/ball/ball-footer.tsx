@@ -1,14 +1,18 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { Button } from '@/components/buttons/button';
 import { joinDetails } from '@/helpers/format-text';
+import { openPairBall } from '@/helpers/navigation';
 import { useBall } from '@/hooks/use-ball';
 import { t } from '@/locale';
 
-import { BallStatusIcon, formatBallStatus } from './ball-status';
+import { BallStatusIcon } from './ball-status-icon';
+import { formatBallStatus } from './format-ball-status';
 import { Row } from '../primitives/row';
 import { Text } from '../primitives/text';
 
-export function BallStatusLine() {
+function BallStatusLine() {
     const ballState = useBall();
     const { ball, status } = ballState;
     return (
@@ -18,6 +22,23 @@ export function BallStatusLine() {
                 {ball ? joinDetails(ball.name, formatBallStatus(ballState)) : t('ball.noBallTitle')}
             </Text>
         </Row>
+    );
+}
+
+/** Renders the ball status, then a pairing button if `needsPairing`, otherwise `children`. */
+export function BallFooter({
+    needsPairing,
+    children,
+}: PropsWithChildren<{ needsPairing: boolean }>) {
+    return (
+        <>
+            <BallStatusLine />
+            {needsPairing ? (
+                <Button title={t('setup.pairToStart')} icon="bluetooth" onPress={openPairBall} />
+            ) : (
+                children
+            )}
+        </>
     );
 }
 

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Button } from '@/components/buttons/button';
+import type { ButtonVariant } from '@/components/buttons/button-colors';
+import { ADVICE_DRILL_MODES, type AdviceCode, type Exercise } from '@/domain';
+import type { AdvisedSession } from '@/helpers/explain-advice';
+import { t } from '@/locale';
+
+export interface DrillAction {
+    /** Without it, the button shows the drill's name. */
+    formatTitle?(drillName: string): string;
+    onOpenDrill(exercise: Exercise): void;
+}
+
+export interface AdviceLineProps {
+    code: AdviceCode;
+    session: AdvisedSession;
+}
+
+export function DrillButton({
+    code,
+    session,
+    variant,
+    formatTitle,
+    onOpenDrill,
+}: AdviceLineProps & DrillAction & { variant: ButtonVariant }) {
+    const mode = ADVICE_DRILL_MODES[code];
+    const drillName = t(`drills.names.${mode}`);
+    return (
+        <View style={styles.action}>
+            <Button
+                title={formatTitle?.(drillName) ?? drillName}
+                trailingIcon="arrowRight"
+                variant={variant}
+                isCompact
+                onPress={() => onOpenDrill({ mode, targetDistanceM: session.targetDistanceM })}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    action: { alignItems: 'flex-start' },
+});

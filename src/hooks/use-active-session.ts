@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { Putt } from '@/domain';
+import type { ActiveSession } from '@/storage/local-records';
+
+import { useAccount } from './use-account';
+
+export function useActiveSession(): ActiveSession | null {
+    return useStore(useAccount().storage.activeSession.store);
+}
+
+export function useActivePutts(): readonly Putt[] {
+    return useStore(useAccount().storage.activePutts.store);
+}
+
+/** Keeps strokes out of the active session while the calling screen is mounted. */
+export function useSuspendedRecording(): void {
+    const { liveSession } = useAccount();
+    useEffect(() => liveSession.suspendRecording(), [liveSession]);
+}
