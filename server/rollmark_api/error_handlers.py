@@ -1,4 +1,4 @@
-"""Turns every exception into an `ErrorResponse` with the HTTP status of its code."""
+"""Converts every exception into an `ErrorResponse` with the HTTP status of its code."""
 
 import logging
 from http import HTTPStatus
@@ -52,17 +52,23 @@ def build_error_response(code: ErrorCode, message: str) -> JSONResponse:
     return JSONResponse(ErrorResponse(code=code, message=message).model_dump(), status, headers)
 
 
+def describe_invalid_request(error: RequestValidationError) -> str:
+    # FastAPI leaves a body of any other content type unparsed.
+    if isinstance(error.body, bytes):
+        return "the Content-Type header must be application/json"
+    return describe_validation_errors(error.errors())
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
         return build_error_response(error.code, error.message)
 
     @app.exception_handler(RequestValidationError)
-    async def handle_invalid_input(
+    async def handle_invalid_request(
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        message = describe_validation_errors(error.errors())
-        return build_error_response(ErrorCode.VALIDATION_FAILED, message)
+        return build_error_response(ErrorCode.VALIDATION_FAILED, describe_invalid_request(error))
 
     @app.exception_handler(HTTPException)
     async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:

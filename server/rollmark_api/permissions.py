@@ -38,8 +38,7 @@ def require_coach_role(db_session: DatabaseSession, user_id: str) -> None:
 def require_caller_id(caller_id: str, *, field_name: str, field_value: str) -> None:
     if field_value != caller_id:
         raise ApiError(
-            ErrorCode.OWNERSHIP_MISMATCH,
-            f"{field_name} must be the caller's id {caller_id}, received {field_value}",
+            ErrorCode.OWNERSHIP_MISMATCH, f"{field_name} must be the caller's id {caller_id}"
         )
 
 
@@ -55,7 +54,7 @@ def has_active_link(db_session: DatabaseSession, coach_id: str, golfer_id: str) 
 def require_active_link(db_session: DatabaseSession, coach_id: str, golfer_id: str) -> None:
     if not has_active_link(db_session, coach_id, golfer_id):
         raise ApiError(
-            ErrorCode.COACH_LINK_INACTIVE, f"the caller has no active link to golferId {golfer_id}"
+            ErrorCode.COACH_LINK_INACTIVE, f"golferId has no active link to the caller {coach_id}"
         )
 
 

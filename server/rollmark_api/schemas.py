@@ -1,6 +1,6 @@
-"""The base model and the field types that every feature's schemas share."""
+"""The base models and the field types that every feature's schemas share."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated
 
 from pydantic import (
@@ -35,7 +35,9 @@ Timestamp = Annotated[
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
+CalendarDate = Annotated[date, Field(ge=MIN_TIMESTAMP.date(), lt=MAX_TIMESTAMP.date())]
 Uuid = Annotated[str, StringConstraints(pattern=f"^{UUID_PATTERN}$")]
+OpaqueId = Annotated[str, StringConstraints(pattern="^[0-9A-Za-z:_-]{1,64}$")]
 Note = Annotated[str, StringConstraints(max_length=1000, pattern=NO_NUL_PATTERN)]
 TargetDistanceM = Annotated[float, Field(ge=1, le=20)]
 
@@ -47,6 +49,18 @@ class ApiModel(BaseModel):
         from_attributes=True,
         allow_inf_nan=False,
         hide_input_in_errors=True,
+    )
+
+
+class ApiRecord(ApiModel):
+    """A request may omit a field that has a default, but the OpenAPI file lists it as required.
+
+    The app generates one type for the record that it sends, stores and receives, and a response
+    has every field.
+    """
+
+    model_config = ConfigDict(
+        json_schema_mode_override="serialization", json_schema_serialization_defaults_required=True
     )
 
 

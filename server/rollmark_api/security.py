@@ -15,17 +15,17 @@ PASSWORD_HASHER = PasswordHasher(time_cost=2, memory_cost=ARGON2_MEMORY_KIB, par
 HASHING_EXECUTOR = ThreadPoolExecutor(max_workers=MAX_CONCURRENT_HASHES)
 
 
-def normalize_password(password: str) -> str:
+def normalize_unicode(text: str) -> str:
     """Keyboards differ in whether they type an accented letter as one code point or two."""
-    return unicodedata.normalize("NFC", password)
+    return unicodedata.normalize("NFC", text)
 
 
 def hash_password(password: str) -> str:
-    return HASHING_EXECUTOR.submit(PASSWORD_HASHER.hash, normalize_password(password)).result()
+    return HASHING_EXECUTOR.submit(PASSWORD_HASHER.hash, normalize_unicode(password)).result()
 
 
 def verify_password(password_hash: str, password: str) -> bool:
-    candidate = normalize_password(password)
+    candidate = normalize_unicode(password)
     try:
         return HASHING_EXECUTOR.submit(PASSWORD_HASHER.verify, password_hash, candidate).result()
     except VerifyMismatchError:

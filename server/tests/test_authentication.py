@@ -18,6 +18,14 @@ def test_login_ignores_case_and_padding_of_email(client, golfer_client):
     assert response.status_code == 200
 
 
+def test_login_accepts_decomposed_form_of_accented_email(client):
+    sign_up_user(client, email="jos\u00e9@example.com")
+
+    response = post_login(client, "jose\u0301@example.com")
+
+    assert response.status_code == 200
+
+
 def test_login_rejects_wrong_password(client, golfer_client):
     response = post_login(client, "golfer@example.com", "wrong")
 

@@ -26,6 +26,14 @@ def test_ball_is_accepted_as_the_device_reports_it(golfer_client, overrides):
     assert sync_ball(golfer_client, build_ball(golfer_client.user_id, **overrides)) is None
 
 
+@pytest.mark.parametrize("field_name", ["firmware", "lastBattery"])
+def test_ball_without_optional_field_is_accepted(golfer_client, field_name):
+    ball = build_ball(golfer_client.user_id)
+    del ball[field_name]
+
+    assert sync_ball(golfer_client, ball) is None
+
+
 def test_battery_above_100_is_rejected(golfer_client):
     ball = build_ball(golfer_client.user_id, lastBattery=101)
 

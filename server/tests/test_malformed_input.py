@@ -89,6 +89,13 @@ def test_unparsable_body_is_rejected(client, content):
     assert get_error(response) == (422, "validation_failed")
 
 
+@pytest.mark.parametrize("headers", [{}, {"Content-Type": "application/x-www-form-urlencoded"}])
+def test_error_names_a_missing_json_content_type(client, headers):
+    response = client.post("/auth/signup", content=json.dumps(build_sign_up()), headers=headers)
+
+    assert response.json()["message"] == "the Content-Type header must be application/json"
+
+
 def test_week_start_in_year_one_is_rejected(coach_client):
     response = coach_client.get("/students", params={"weekStart": "0001-01-01T00:00:00+14:00"})
 

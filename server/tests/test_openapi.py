@@ -59,6 +59,13 @@ def test_openapi_file_is_current():
     assert OPENAPI_PATH.read_text(encoding="utf-8") == render_openapi_document()
 
 
+@pytest.mark.parametrize("schema_name", ["Ball", "PlanCreate", "PlanItem", "Putt", "Session"])
+def test_record_schema_requires_every_field(shared_app, schema_name):
+    record_schema = shared_app.openapi()["components"]["schemas"][schema_name]
+
+    assert record_schema["required"] == list(record_schema["properties"])
+
+
 # Health checks would fail on a slow machine and on the fixtures that all cases share.
 @schema.parametrize()
 @settings(suppress_health_check=list(HealthCheck))

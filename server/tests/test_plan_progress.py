@@ -115,8 +115,9 @@ def test_coach_run_round_is_counted(golfer_client, coach_client, item):
     assert fetch_item(golfer_client)["completedRoundCount"] == 1
 
 
-def test_unknown_plan_item_id_is_stored_as_null(golfer_client):
-    store_session(golfer_client, planItemId=generate_id())
+@pytest.mark.parametrize("item_id", [generate_id(), "item-1"], ids=["uuid", "other-format"])
+def test_unknown_plan_item_id_is_stored_as_null(golfer_client, item_id):
+    store_session(golfer_client, planItemId=item_id)
 
     assert download_sessions(golfer_client)[0]["planItemId"] is None
 

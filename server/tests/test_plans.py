@@ -30,6 +30,24 @@ def test_create_returns_plan_with_items(coach_client, golfer_client):
     }
 
 
+def test_omitted_note_is_empty(coach_client, golfer_client):
+    body = build_plan(golfer_client.user_id)
+    del body["note"]
+
+    response = coach_client.post("/plans", json=body)
+
+    assert response.json()["note"] == ""
+
+
+@pytest.mark.parametrize("field_name", ["targetDistanceM", "dueDate"])
+def test_omitted_item_field_is_null(coach_client, golfer_client, field_name):
+    items = [{"mode": "startLine", "reps": 1}]
+
+    plan = create_plan(coach_client, golfer_client.user_id, items=items)
+
+    assert plan["items"][0][field_name] is None
+
+
 def test_thirty_items_keep_their_order(coach_client, golfer_client):
     target_distances = [20 - index / 2 for index in range(30)]
     items = [build_plan_item(targetDistanceM=distance) for distance in target_distances]

@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 from tests.support.api import (
     create_link,
     download_changes,
@@ -28,7 +30,12 @@ def test_each_entry_has_a_result_under_its_id(golfer_client):
     response = golfer_client.post("/sync", json={"entries": entries})
 
     assert response.json()["results"] == [
-        {"id": "first", "status": "rejected", "errorCode": "validation_failed"},
+        {
+            "id": "first",
+            "status": "rejected",
+            "errorCode": "validation_failed",
+            "errorMessage": ANY,
+        },
         {"id": "second", "status": "accepted", "errorCode": None},
     ]
 
@@ -44,6 +51,15 @@ def test_entries_around_rejected_ones_are_stored(golfer_client, other_golfer_cli
     sync_entries(golfer_client, *(build_sync_entry("session", session) for session in sessions))
 
     assert [session["note"] for session in download_sessions(golfer_client)] == ["first", "last"]
+
+
+def test_rejected_result_names_the_invalid_field(golfer_client):
+    entry = build_sync_entry("session", build_session(golfer_client.user_id, stimp=20))
+
+    [result] = golfer_client.post("/sync", json={"entries": [entry]}).json()["results"]
+
+    expected_message = "session.payload.stimp: Input should be less than or equal to 14"
+    assert result["errorMessage"] == expected_message
 
 
 def test_rejection_is_logged_with_the_invalid_field(golfer_client, caplog):

@@ -53,13 +53,26 @@ def test_last_session_is_the_one_started_last(coach_client, golfer_client):
     assert list_students(coach_client)[0]["lastSession"]["note"] == "newer"
 
 
-def test_week_session_count_begins_at_week_start(coach_client, golfer_client):
-    store_session(golfer_client, startedAt="2027-01-04T07:59:59.999Z")
-    store_session(golfer_client, startedAt="2027-01-04T08:00:00.000Z")
+@pytest.mark.parametrize(
+    ("query_parameters", "expected_count"),
+    [
+        ({"weekStart": "2027-01-04T08:00:00.000Z"}, 1),
+        ({"weekStart": "2027-01-04T08:00:00.001Z"}, 0),
+        ({"weekStart": "2027-01-04T00:00:00-08:00"}, 1),
+        ({"weekStart": "2027-01-03"}, 3),
+        ({}, 2),
+    ],
+    ids=["inclusive", "one-millisecond-later", "offset", "date", "default-is-monday-utc"],
+)
+def test_week_session_count_begins_at_week_start(
+    coach_client, golfer_client, query_parameters, expected_count
+):
+    for started_at in ("2027-01-03T23:59:59.999Z", "2027-01-04T00:00:00Z", "2027-01-04T08:00:00Z"):
+        store_session(golfer_client, startedAt=started_at)
 
-    response = coach_client.get("/students", params={"weekStart": "2027-01-04T08:00:00.000Z"})
+    response = coach_client.get("/students", params=query_parameters)
 
-    assert response.json()["students"][0]["weekSessionCount"] == 1
+    assert response.json()["students"][0]["weekSessionCount"] == expected_count
 
 
 def test_activity_is_not_attributed_to_other_students(

@@ -1,10 +1,11 @@
 from typing import Annotated
 
-from pydantic import StringConstraints
+from pydantic import AfterValidator, StringConstraints
 from pydantic.json_schema import SkipJsonSchema
 
 from rollmark_api.enums import Role, Units
 from rollmark_api.schemas import NO_NUL_PATTERN, ApiModel, Timestamp, Uuid
+from rollmark_api.security import normalize_unicode
 
 MAX_PASSWORD_LENGTH = 128
 EMAIL_PATTERN = r"^[^@\s\x00]+@[^@\s\x00]+\.[^@\s\x00]+$"
@@ -12,6 +13,7 @@ EMAIL_PATTERN = r"^[^@\s\x00]+@[^@\s\x00]+\.[^@\s\x00]+$"
 Email = Annotated[
     str,
     StringConstraints(strip_whitespace=True, to_lower=True, max_length=254, pattern=EMAIL_PATTERN),
+    AfterValidator(normalize_unicode),
 ]
 DisplayName = Annotated[
     str,

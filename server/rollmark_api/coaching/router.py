@@ -12,9 +12,17 @@ from rollmark_api.coaching.schemas import (
     StudentList,
 )
 from rollmark_api.dependencies import CallerDep, DatabaseDep, LimitersDep, NowDep
-from rollmark_api.schemas import Timestamp
+from rollmark_api.schemas import CalendarDate, Timestamp
 
 router = APIRouter(tags=["coaching"])
+
+# Declared stricter than the endpoint is, because only a timestamp gives the phone's local week.
+WEEK_START_PARAMETER = {
+    "name": "weekStart",
+    "in": "query",
+    "required": True,
+    "schema": {"type": "string", "format": "date-time"},
+}
 
 
 @router.post("/invites", status_code=HTTPStatus.CREATED)
@@ -58,12 +66,16 @@ def end_coach_link(link_id: str, caller: CallerDep, database: DatabaseDep) -> No
         service.end_coach_link(db_session, caller.user_id, link_id)
 
 
-@router.get("/students")
+@router.get("/students", openapi_extra={"parameters": [WEEK_START_PARAMETER]})
 def list_students(
-    week_start: Annotated[Timestamp, Query(alias="weekStart")],
     caller: CallerDep,
     database: DatabaseDep,
+    now: NowDep,
+    requested_start: Annotated[
+        Timestamp | CalendarDate | None, Query(alias="weekStart", include_in_schema=False)
+    ] = None,
 ) -> StudentList:
     """Coaches only. The actively linked students, oldest link first."""
+    week_start = students.resolve_week_start(requested_start, now)
     with database.begin_read() as db_session:
         return StudentList(students=students.list_students(db_session, caller.user_id, week_start))

@@ -1,6 +1,6 @@
 """A coach's student list, read with the same number of queries for any number of students."""
 
-from datetime import datetime
+from datetime import UTC, date, datetime, time, timedelta
 
 from sqlalchemy import func, select
 
@@ -26,6 +26,14 @@ NEXT_DUE_DATE = (
         PlanItem.done.is_(False),
     )
 )
+
+
+def resolve_week_start(requested_start: datetime | date | None, now: datetime) -> datetime:
+    """A date starts at midnight UTC. The default is the Monday of the week of `now`."""
+    if isinstance(requested_start, datetime):
+        return requested_start
+    monday = now.date() - timedelta(days=now.weekday())
+    return datetime.combine(requested_start or monday, time.min, UTC)
 
 
 def list_students(

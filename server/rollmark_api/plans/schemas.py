@@ -1,14 +1,13 @@
-from datetime import date
 from typing import Annotated, Self
 
 from pydantic import Field, StringConstraints, model_validator
 
 from rollmark_api.enums import DrillMode
 from rollmark_api.schemas import (
-    MAX_TIMESTAMP,
-    MIN_TIMESTAMP,
     NO_NUL_PATTERN,
     ApiModel,
+    ApiRecord,
+    CalendarDate,
     Note,
     TargetDistanceM,
     Timestamp,
@@ -19,27 +18,26 @@ PlanTitle = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=120, pattern=NO_NUL_PATTERN),
 ]
-DueDate = Annotated[date, Field(ge=MIN_TIMESTAMP.date(), lt=MAX_TIMESTAMP.date())]
 
 
-class PlanItemCreate(ApiModel):
+class PlanItemCreate(ApiRecord):
     mode: DrillMode
-    target_distance_m: TargetDistanceM | None
+    target_distance_m: TargetDistanceM | None = None
     reps: int = Field(ge=1, le=20, description="The number of complete 10-putt rounds.")
-    due_date: DueDate | None
+    due_date: CalendarDate | None = None
 
     @model_validator(mode="after")
     def validate_target_distance(self) -> Self:
         if self.mode is DrillMode.DISTANCE and self.target_distance_m is None:
-            raise ValueError("targetDistanceM must not be null when mode is distance")
+            raise ValueError("targetDistanceM is required when mode is distance")
         return self
 
 
-class PlanCreate(ApiModel):
+class PlanCreate(ApiRecord):
     id: Uuid
     golfer_id: Uuid
     title: PlanTitle
-    note: Note
+    note: Note = ""
     items: list[PlanItemCreate] = Field(min_length=1, max_length=30)
 
 

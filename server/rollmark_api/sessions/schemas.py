@@ -3,7 +3,15 @@ from typing import Annotated, Literal, Self
 from pydantic import Field, model_validator
 
 from rollmark_api.enums import AdviceCode, SessionMode, Surface
-from rollmark_api.schemas import ApiModel, Note, TargetDistanceM, Timestamp, Uuid
+from rollmark_api.schemas import (
+    ApiModel,
+    ApiRecord,
+    Note,
+    OpaqueId,
+    TargetDistanceM,
+    Timestamp,
+    Uuid,
+)
 
 MAX_PUTTS_PER_SESSION = 200
 
@@ -14,39 +22,39 @@ SpeedMs = Annotated[float, Field(ge=0, le=66)]
 StartLineDeg = Annotated[float, Field(ge=-MAX_START_LINE_DEG, le=MAX_START_LINE_DEG)]
 
 
-class Putt(ApiModel):
-    id: Uuid
+class Putt(ApiRecord):
+    id: OpaqueId
     session_id: Uuid
-    seq: int = Field(ge=1, le=MAX_PUTTS_PER_SESSION)
+    seq: int = Field(ge=0, le=MAX_PUTTS_PER_SESSION)
     stroke_id: int = Field(ge=0, le=65_535)
     speed_ms: SpeedMs
     launch_deg: float = Field(ge=-3277, le=3277)
     spin_rpm: float = Field(ge=-32_768, le=32_767)
     start_line_deg: StartLineDeg
     est_distance_m: float = Field(ge=0, le=10_000)
-    score: int | None = Field(ge=0, le=10)
+    score: int | None = Field(default=None, ge=0, le=10)
     excluded: bool
     at: Timestamp
 
 
-class SessionFields(ApiModel):
+class SessionFields(ApiRecord):
     id: Uuid
     golfer_id: Uuid
     mode: SessionMode
     stimp: float = Field(ge=6, le=14, multiple_of=0.5)
     surface: Surface
-    target_distance_m: TargetDistanceM | None
-    plan_item_id: Uuid | None
-    note: Note
+    target_distance_m: TargetDistanceM | None = None
+    plan_item_id: OpaqueId | None = None
+    note: Note = ""
     started_at: Timestamp
     ended_at: Timestamp
     status: Literal["saved"]
     putt_count: int = Field(ge=1, le=MAX_PUTTS_PER_SESSION)
-    score: int | None = Field(ge=0, le=100)
+    score: int | None = Field(default=None, ge=0, le=100)
     avg_speed: SpeedMs
     avg_start_line_deg: StartLineDeg
     avg_abs_start_line_deg: float = Field(ge=0, le=MAX_START_LINE_DEG)
-    avg_distance_error_pct: float | None = Field(ge=0, le=1_000_000)
+    avg_distance_error_pct: float | None = Field(default=None, ge=0, le=1_000_000)
     speed_sd_pct: float = Field(ge=0, le=10_000)
     advice: list[AdviceCode] = Field(max_length=3)
 

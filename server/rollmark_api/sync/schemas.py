@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from typing import Annotated, Literal
 
 from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
+from pydantic.json_schema import SkipJsonSchema
 
 from rollmark_api.balls.schemas import Ball
 from rollmark_api.errors import ErrorCode, describe_validation_errors
@@ -60,6 +61,11 @@ class SyncResult(ApiModel):
     id: str
     status: Literal["accepted", "rejected"]
     error_code: ErrorCode | None
+    error_message: str | SkipJsonSchema[None] = Field(
+        default=None,
+        exclude_if=lambda message: message is None,
+        description="The technical reason for a rejection. Absent from an accepted entry.",
+    )
 
 
 class SyncResponse(ApiModel):

@@ -41,5 +41,7 @@ def apply_entry(
                 raise ApiError(ErrorCode.VALIDATION_FAILED, entry.error_message)
     except ApiError as error:
         logger.warning("rejected sync entry %r of user %s: %r", entry.id, caller_id, error.message)
-        return SyncResult(id=entry.id, status="rejected", error_code=error.code)
+        return SyncResult(
+            id=entry.id, status="rejected", error_code=error.code, error_message=error.message
+        )
     return SyncResult(id=entry.id, status="accepted", error_code=None)
