@@ -14,13 +14,13 @@ export interface PuttingSkill {
     speedSdPct: number;
 }
 
-const CLUB_GOLFER_SKILL: PuttingSkill = {
+const DEFAULT_SKILL: PuttingSkill = {
     startLineBiasDeg: 0.4,
     startLineSdDeg: 0.8,
     speedSdPct: 4,
 };
 
-interface StrokeIntent {
+interface StrokeOptions {
     distanceM: number;
     stimp: number;
     skill?: PuttingSkill;
@@ -30,7 +30,7 @@ export type GeneratedStroke = Omit<StrokeReadings, 'strokeId'>;
 
 /** Returns the readings of one attempt at `distanceM`, at the resolution of the ball's packet. */
 export function generateStroke(
-    { distanceM, stimp, skill = CLUB_GOLFER_SKILL }: StrokeIntent,
+    { distanceM, stimp, skill = DEFAULT_SKILL }: StrokeOptions,
     randomSource: RandomSource,
 ): GeneratedStroke {
     const sampleNormal = (mean: number, sd: number) =>

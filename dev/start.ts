@@ -10,6 +10,7 @@ import { startServerProcess } from './processes/server-process';
 
 /** Not the server's default database, so that a deployment never has the demo accounts. */
 const DATABASE_PATH = path.join(__dirname, 'rollmark.sqlite3');
+/** Lets a phone on the same network reach the server. */
 const ALL_INTERFACES = '0.0.0.0';
 
 /** Arguments after `npm run dev --` go to Expo. */
@@ -42,7 +43,7 @@ async function runDevelopmentProcesses(): Promise<number> {
     return exitCode ?? 1;
 }
 
-// Dying from a signal would skip the exit listeners that stop the child processes.
+// The default signal handlers would skip the exit listeners that stop the child processes.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 
 runDevelopmentProcesses().then(

@@ -18,7 +18,7 @@ function createTokenStore(store: KeyValueStore): TokenStore {
     };
 }
 
-function createFilledStoreOpener(
+function createPopulatedStoreOpener(
     valuesByStoreId: NonNullable<PreviewOptions['memoryStorage']>,
 ): Services['openKeyValueStore'] {
     const openStore = createMemoryStoreOpener();
@@ -35,7 +35,7 @@ function createFilledStoreOpener(
 /** The phone's services, with stand-ins for those that a browser lacks. */
 export function createBrowserServices(options: PreviewOptions): typeof deviceServices {
     const openKeyValueStore = options.memoryStorage
-        ? createFilledStoreOpener(options.memoryStorage)
+        ? createPopulatedStoreOpener(options.memoryStorage)
         : deviceServices.openKeyValueStore;
     return {
         ...deviceServices,

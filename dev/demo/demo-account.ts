@@ -11,7 +11,7 @@ import { generateSession } from './generate-session';
 import { DEMO_PASSWORD } from './logins';
 import type { ScheduledSession } from './practice-schedule';
 
-// Each step here can be repeated without effect, which lets an interrupted load finish.
+// Each exported function is idempotent, so that an interrupted load can be run again.
 
 const UPLOAD_BATCH_SIZE = 25;
 const FIRST_START_HOUR = 8;

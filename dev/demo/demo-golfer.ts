@@ -11,9 +11,9 @@ const PRE_PLAN_SKILL: PuttingSkill = {
     speedSdPct: 4.2,
 };
 const CURRENT_SKILL: PuttingSkill = { startLineBiasDeg: 0.7, startLineSdDeg: 0.6, speedSdPct: 3.6 };
-/** The push to the right goes when the golfer attends to the line, and returns with pace work. */
-const LINE_DRILL_SKILL = { ...CURRENT_SKILL, startLineBiasDeg: 0.25, startLineSdDeg: 0.45 };
-const PACE_DRILL_SKILL = { ...CURRENT_SKILL, startLineBiasDeg: 1.1, startLineSdDeg: 0.45 };
+const START_LINE_DRILL_SKILL = { ...CURRENT_SKILL, startLineBiasDeg: 0.25, startLineSdDeg: 0.45 };
+/** The bias exceeds the 1° threshold, so that the latest session has start-line advice. */
+const DISTANCE_DRILL_SKILL = { ...CURRENT_SKILL, startLineBiasDeg: 1.1, startLineSdDeg: 0.45 };
 
 const COACH_RUN_SESSIONS: ScheduledSession[] = [
     {
@@ -39,15 +39,15 @@ function assignWinterPlan(coach: DemoAccount, golfer: DemoAccount): Promise<Plan
     });
 }
 
-function scheduleLastWeek({ items: [lineItem, consistencyItem] }: Plan): ScheduledSession[] {
-    const lineRound = {
+function scheduleLastWeek({ items: [startLineItem, consistencyItem] }: Plan): ScheduledSession[] {
+    const startLineRound = {
         mode: 'startLine',
-        skill: LINE_DRILL_SKILL,
-        planItemId: lineItem?.id,
+        skill: START_LINE_DRILL_SKILL,
+        planItemId: startLineItem?.id,
     } as const;
     return [
-        { daysAgo: 1, seed: 112, mode: 'distance', distanceM: 3, skill: PACE_DRILL_SKILL },
-        { daysAgo: 3, seed: 3, ...lineRound },
+        { daysAgo: 1, seed: 112, mode: 'distance', distanceM: 3, skill: DISTANCE_DRILL_SKILL },
+        { daysAgo: 3, seed: 3, ...startLineRound },
         {
             daysAgo: 6,
             seed: 31,
@@ -55,7 +55,7 @@ function scheduleLastWeek({ items: [lineItem, consistencyItem] }: Plan): Schedul
             skill: CURRENT_SKILL,
             planItemId: consistencyItem?.id,
         },
-        { daysAgo: 7, seed: 98, ...lineRound, skill: PRE_PLAN_SKILL },
+        { daysAgo: 7, seed: 98, ...startLineRound, skill: PRE_PLAN_SKILL },
     ];
 }
 

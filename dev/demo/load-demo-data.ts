@@ -1,11 +1,12 @@
 import type { ApiClient } from '@/api/api-client';
 import { getErrorCode } from '@/api/api-error';
+import type { Services } from '@/services/services';
 
 import { linkStudent, openDemoAccount } from './demo-account';
 import { DEMO_STUDENTS } from './demo-students';
 import { DEMO_COACH, DEMO_PASSWORD } from './logins';
 
-/** Created last. It marks a finished load whatever has since been done to the other accounts. */
+/** Created last, so it marks a finished load even after the other accounts are deleted. */
 const MARKER_LOGIN = { email: 'demo-data-loaded@example.com', password: DEMO_PASSWORD };
 
 async function isDemoDataLoaded(anonymousApi: ApiClient): Promise<boolean> {
@@ -19,9 +20,7 @@ async function isDemoDataLoaded(anonymousApi: ApiClient): Promise<boolean> {
 }
 
 /** Loads the demo accounts once. After an interrupted load, it adds what is missing. */
-export async function loadDemoData(
-    createApiClient: (token: string | null) => ApiClient,
-): Promise<void> {
+export async function loadDemoData(createApiClient: Services['createApiClient']): Promise<void> {
     const anonymousApi = createApiClient(null);
     if (await isDemoDataLoaded(anonymousApi)) return;
 

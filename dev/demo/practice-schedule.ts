@@ -7,7 +7,7 @@ import type { PuttingSkill } from '../generate-stroke';
 import type { RandomSource } from '../random-uuid';
 import type { SessionOptions } from './generate-session';
 
-/** A session placed relative to today, for a golfer who may not have an id yet. */
+/** A session dated relative to today, for a golfer who may not have an id yet. */
 export type ScheduledSession = Omit<SessionOptions, 'golferId' | 'startedAt'> & { daysAgo: number };
 
 interface PracticePeriod {

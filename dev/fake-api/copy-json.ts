@@ -1,4 +1,4 @@
-/** Copies `value` as a trip over HTTP does, so that caller and fake never share an object. */
+/** Copies `value` through JSON, as HTTP does, so that the caller and the fake share no object. */
 export function copyJson<Value>(value: Value): Value {
     return value === undefined ? value : JSON.parse(JSON.stringify(value));
 }

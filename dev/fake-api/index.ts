@@ -45,7 +45,7 @@ function createEndpoints(state: ServerState, token: string | null): ApiClient {
     };
 }
 
-/** The whole API in memory. The suite in `test/contract` holds it to the server's behaviour. */
+/** The whole API in memory. `test/contract` runs the same tests on it and on the server. */
 export class FakeApi {
     private readonly state: ServerState;
 

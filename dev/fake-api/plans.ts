@@ -26,8 +26,8 @@ function buildPlan(state: ServerState, plan: StoredPlan): Plan {
 }
 
 /** Returns the matching plans, newest first. */
-function selectPlans(state: ServerState, isMatch: (plan: StoredPlan) => boolean): Plan[] {
-    const plans = state.plans.selectRows(isMatch).reverse();
+function selectPlans(state: ServerState, predicate: (plan: StoredPlan) => boolean): Plan[] {
+    const plans = state.plans.selectRows(predicate).reverse();
     return plans.map((plan) => buildPlan(state, plan));
 }
 

@@ -34,6 +34,7 @@ const emailSchema = z
     .string()
     .trim()
     .toLowerCase()
+    .normalize()
     .max(MAX_EMAIL_LENGTH)
     .regex(/^[^@\s]+@[^@\s]+\.[^@\s]+$/);
 const displayNameSchema = limitLength(z.string().trim(), 1, MAX_DISPLAY_NAME_LENGTH);

@@ -10,7 +10,7 @@ export interface StoredAccount {
     password: string;
     tokens: Set<string>;
     balls: Map<string, Ball>;
-    /** The revision at which each deleted session id was deleted. */
+    /** The revision of each deletion, by session id. */
     tombstones: Map<string, number>;
 }
 
@@ -21,13 +21,13 @@ export type StoredPlan = Omit<Plan, 'coachDisplayName' | 'items'> & { items: Sto
 
 /** Records by id, in insertion order. */
 class Table<Row> extends Map<string, Row> {
-    selectRows(isMatch: (row: Row) => boolean): Row[] {
-        return [...this.values()].filter(isMatch);
+    selectRows(predicate: (row: Row) => boolean): Row[] {
+        return [...this.values()].filter(predicate);
     }
 
-    deleteRows(isMatch: (row: Row) => boolean): void {
+    deleteRows(predicate: (row: Row) => boolean): void {
         this.forEach((row, id) => {
-            if (isMatch(row)) this.delete(id);
+            if (predicate(row)) this.delete(id);
         });
     }
 }
@@ -56,7 +56,6 @@ export class ServerState {
     }
 }
 
-/** What an authenticated call works with. */
 export interface RequestContext {
     state: ServerState;
     account: StoredAccount;

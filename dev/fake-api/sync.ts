@@ -10,8 +10,8 @@ import type { RequestContext, ServerState } from './server-state';
 
 const MAX_ENTRY_COUNT = 50;
 
-/** The reason for rejecting an entry, or null for an accepted one. */
-type Rejection = ErrorCode | null;
+/** Null for an accepted entry. */
+type RejectionCode = ErrorCode | null;
 
 function insertSession(state: ServerState, upload: SessionUpload): void {
     const item = findAssignedPlanItem(state, upload.golferId, upload.planItemId);
@@ -22,7 +22,7 @@ function insertSession(state: ServerState, upload: SessionUpload): void {
     if (buildPlanItem(state, item).completedRoundCount === item.reps) item.done = true;
 }
 
-function applySession(context: RequestContext, upload: SessionUpload): Rejection {
+function applySession(context: RequestContext, upload: SessionUpload): RejectionCode {
     const { state, userId } = context;
     const { id, golferId, runById } = upload;
     if (!sessionLimitsSchema.safeParse(upload).success) return 'validation_failed';
@@ -38,7 +38,7 @@ function applySession(context: RequestContext, upload: SessionUpload): Rejection
     return null;
 }
 
-function applyBall({ account, userId }: RequestContext, ball: Ball): Rejection {
+function applyBall({ account, userId }: RequestContext, ball: Ball): RejectionCode {
     if (ball.ownerId !== userId) return 'ownership_mismatch';
     account.balls.set(ball.id, ball);
     return null;

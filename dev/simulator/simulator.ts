@@ -35,11 +35,11 @@ export class Simulator {
 
     rollRealisticPutt(): void {
         const setup = this.getActiveSetup();
-        const intent = {
+        const options = {
             distanceM: setup?.targetDistanceM ?? getDefaultTargetM('metric'),
             stimp: setup?.stimp ?? DEFAULT_STIMP,
         };
-        this.fakeBall.sendStroke(generateStroke(intent, Math.random));
+        this.fakeBall.sendStroke(generateStroke(options, Math.random));
     }
 
     /** Sends zeros, so the valid flag is clear. */

@@ -44,7 +44,7 @@ function waitForDelay(delayMs: number) {
     return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
-/** The native half of react-native-ble-plx with one ball near it, behaving as on `Platform.OS`. */
+/** The native module of react-native-ble-plx for `Platform.OS`, with one ball in range. */
 export class FakeNativeModule {
     state = 'PoweredOn';
     isLocationEnabled = true;

@@ -14,7 +14,7 @@ function resetLibrary() {
     DeviceEventEmitter.removeAllListeners();
 }
 
-/** Puts the real adapter and library over a new native module, with a fake clock at 0. */
+/** Runs the real adapter and library on a new fake native module, with a fake clock at 0. */
 export function createNativeFixture() {
     jest.useFakeTimers({ now: 0 });
     resetLibrary();

@@ -20,14 +20,20 @@ describe('pairing', () => {
         expect(nativeModule.clientCount).toBe(0);
     });
 
-    it('reads the battery and the firmware without its padding', async () => {
+    it('replaces the advertised battery with the value that it reads', async () => {
         const { connection, seenBalls } = createFixture();
 
         await connection.pairBall(SCANNED_BALL);
 
-        expect(seenBalls).toEqual([
-            { id: FAKE_BALL_ID, name: 'Ball 4F2A', firmware: '1.4.2', batteryPct: 77 },
-        ]);
+        expect(seenBalls).toMatchObject([{ id: FAKE_BALL_ID, name: 'Ball 4F2A', batteryPct: 77 }]);
+    });
+
+    it('reads the firmware without its NUL padding', async () => {
+        const { connection, seenBalls } = createFixture();
+
+        await connection.pairBall(SCANNED_BALL);
+
+        expect(seenBalls).toMatchObject([{ firmware: '1.4.2' }]);
     });
 
     it('connects a ball that has no battery or firmware characteristic', async () => {

@@ -18,41 +18,46 @@ describe.each([
     ['the disconnect event, then a monitor error', ['emitDisconnectEvent', 'failMonitors']],
     ['a monitor error only', ['failMonitors']],
     ['the disconnect event only', ['emitDisconnectEvent']],
-] as const)('a loss after three putts that arrives as %s', (_description, methodNames) => {
-    async function loseBall() {
-        const fixture = await createFixture();
-        const { nativeModule, connection } = fixture;
-        [1, 2, 3].forEach((strokeId) => nativeModule.emitNotification(encodeStrokeValue(strokeId)));
-        const statuses: string[] = [];
-        connection.store.subscribe(({ status }) => statuses.push(status));
+] as const)(
+    'a connection loss after three putts that arrives as %s',
+    (_description, methodNames) => {
+        async function emitConnectionLoss() {
+            const fixture = await createFixture();
+            const { nativeModule, connection } = fixture;
+            [1, 2, 3].forEach((strokeId) =>
+                nativeModule.emitNotification(encodeStrokeValue(strokeId)),
+            );
+            const statuses: string[] = [];
+            connection.store.subscribe(({ status }) => statuses.push(status));
 
-        nativeModule.isBallOn = false;
-        for (const methodName of methodNames) {
-            nativeModule[methodName]();
-            await flushPromises();
+            nativeModule.isBallOn = false;
+            for (const methodName of methodNames) {
+                nativeModule[methodName]();
+                await flushPromises();
+            }
+            await jest.advanceTimersByTimeAsync(10_000);
+            return { ...fixture, statuses };
         }
-        await jest.advanceTimersByTimeAsync(10_000);
-        return { ...fixture, statuses };
-    }
 
-    it('changes the status once', async () => {
-        const { statuses } = await loseBall();
+        it('changes the status once', async () => {
+            const { statuses } = await emitConnectionLoss();
 
-        expect(statuses).toEqual(['connecting']);
-    });
+            expect(statuses).toEqual(['connecting']);
+        });
 
-    it('starts one reconnect loop', async () => {
-        const { nativeModule } = await loseBall();
+        it('starts one reconnect loop', async () => {
+            const { nativeModule } = await emitConnectionLoss();
 
-        expect(nativeModule.connectTimesMs).toEqual([0, 5000, 10_000]);
-    });
+            expect(nativeModule.connectTimesMs).toEqual([0, 5000, 10_000]);
+        });
 
-    it('has delivered each putt once', async () => {
-        const { strokes } = await loseBall();
+        it('has delivered each putt once', async () => {
+            const { strokes } = await emitConnectionLoss();
 
-        expect(strokes.map(({ strokeId }) => strokeId)).toEqual([1, 2, 3]);
-    });
-});
+            expect(strokes.map(({ strokeId }) => strokeId)).toEqual([1, 2, 3]);
+        });
+    },
+);
 
 describe('a ball that stays off', () => {
     async function switchBallOff() {

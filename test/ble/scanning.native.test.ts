@@ -82,9 +82,9 @@ describe('starting a scan', () => {
 });
 
 describe('opening Pair Ball six times in 20 s', () => {
-    async function openSixTimes() {
+    async function startSixScans() {
         const fixture = createFixture();
-        for (let openCount = 0; openCount < 5; openCount += 1) {
+        for (let scanCount = 0; scanCount < 5; scanCount += 1) {
             await fixture.startScan();
             await jest.advanceTimersByTimeAsync(4000);
             fixture.scanner.stopScan();
@@ -95,7 +95,7 @@ describe('opening Pair Ball six times in 20 s', () => {
     }
 
     it('scans as soon as the system allows, without finishing first', async () => {
-        const { nativeModule, statusChanges } = await openSixTimes();
+        const { nativeModule, statusChanges } = await startSixScans();
 
         await jest.advanceTimersByTimeAsync(10_000);
 
@@ -104,7 +104,7 @@ describe('opening Pair Ball six times in 20 s', () => {
     });
 
     it('runs no scan after leaving', async () => {
-        const { nativeModule, scanner } = await openSixTimes();
+        const { nativeModule, scanner } = await startSixScans();
 
         scanner.stopScan();
         await jest.advanceTimersByTimeAsync(12_000);

@@ -10,16 +10,16 @@ const UNAUTHORIZED = { code: 'unauthorized', status: 401 };
 const INVALID_CREDENTIALS = { code: 'invalid_credentials', status: 401 };
 
 describeEachApi((backend) => {
-    it('normalizes the e-mail and the name at sign-up', async () => {
-        const request = {
-            ...SIGN_UP_REQUEST,
-            email: ' Jo@Example.COM ',
-            displayName: ' Jo Okafor ',
-        };
+    it.each([
+        ['email', ' Jo@Example.COM ', 'jo@example.com'],
+        ['email', 'jose\u0301@example.com', 'jos\u00e9@example.com'],
+        ['displayName', ' Jo Okafor ', 'Jo Okafor'],
+    ] as const)('normalizes the %s %j at sign-up', async (fieldName, value, expectedValue) => {
+        const request = { ...SIGN_UP_REQUEST, [fieldName]: value };
 
         const { user } = await backend.createClient(null).signUp(request);
 
-        expect(user).toMatchObject({ email: 'jo@example.com', displayName: 'Jo Okafor' });
+        expect(user[fieldName]).toBe(expectedValue);
     });
 
     it.each([
@@ -86,13 +86,20 @@ describeEachApi((backend) => {
         await expect(backend.createClient(token).getUser()).rejects.toMatchObject(UNAUTHORIZED);
     });
 
-    it('revokes only the current token at logout', async () => {
+    it('revokes the current token at logout', async () => {
+        const { api } = await backend.createAccount();
+
+        await api.logOut();
+
+        await expect(api.getUser()).rejects.toMatchObject(UNAUTHORIZED);
+    });
+
+    it('keeps the other tokens at logout', async () => {
         const { api, login, user } = await backend.createAccount();
         const otherApi = await backend.logIn(login);
 
         await api.logOut();
 
-        await expect(api.getUser()).rejects.toMatchObject(UNAUTHORIZED);
         expect(await otherApi.getUser()).toEqual(user);
     });
 
@@ -108,22 +115,37 @@ describeEachApi((backend) => {
         },
     );
 
-    it('accepts only the new password after a change', async () => {
+    it('accepts the new password after a change', async () => {
+        const { api, login, user } = await backend.createAccount();
+        await api.changePassword({ currentPassword: login.password, newPassword: 'new password' });
+
+        const newApi = await backend.logIn({ ...login, password: 'new password' });
+
+        expect(await newApi.getUser()).toEqual(user);
+    });
+
+    it('refuses the old password after a change', async () => {
         const { api, login } = await backend.createAccount();
 
         await api.changePassword({ currentPassword: login.password, newPassword: 'new password' });
 
         await expect(backend.logIn(login)).rejects.toMatchObject(INVALID_CREDENTIALS);
-        await expect(backend.logIn({ ...login, password: 'new password' })).resolves.toBeDefined();
     });
 
-    it('revokes only the other tokens at a password change', async () => {
-        const { api, login, user } = await backend.createAccount();
+    it('revokes the other tokens at a password change', async () => {
+        const { api, login } = await backend.createAccount();
         const otherApi = await backend.logIn(login);
 
         await api.changePassword({ currentPassword: login.password, newPassword: 'new password' });
 
         await expect(otherApi.getUser()).rejects.toMatchObject(UNAUTHORIZED);
+    });
+
+    it('keeps the current token at a password change', async () => {
+        const { api, login, user } = await backend.createAccount();
+
+        await api.changePassword({ currentPassword: login.password, newPassword: 'new password' });
+
         expect(await api.getUser()).toEqual(user);
     });
 
@@ -138,12 +160,19 @@ describeEachApi((backend) => {
         await expect(request).rejects.toMatchObject({ code: 'wrong_password', status: 403 });
     });
 
-    it('refuses the credentials of a deleted account', async () => {
-        const { api, login } = await backend.createAccount();
+    it('refuses the token of a deleted account', async () => {
+        const { api } = await backend.createAccount();
 
         await api.deleteUser();
 
         await expect(api.getUser()).rejects.toMatchObject(UNAUTHORIZED);
+    });
+
+    it('refuses the login of a deleted account', async () => {
+        const { api, login } = await backend.createAccount();
+
+        await api.deleteUser();
+
         await expect(backend.logIn(login)).rejects.toMatchObject(INVALID_CREDENTIALS);
     });
 });

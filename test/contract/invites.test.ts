@@ -26,6 +26,11 @@ describeEachApi((backend) => {
             golferId: golfer.user.id,
             status: 'active',
         });
+    });
+
+    it('lists the active link for its golfer', async () => {
+        const { golfer, link } = await backend.createLinkedAccounts();
+
         expect(await golfer.api.listCoachLinks()).toEqual([link]);
     });
 
@@ -68,15 +73,24 @@ describeEachApi((backend) => {
         await expect(request).rejects.toMatchObject({ code: 'invite_code_used', status: 409 });
     });
 
-    it('refuses a second link without consuming the code', async () => {
-        const { coach, golfer, link } = await backend.createLinkedAccounts();
+    it('refuses a second link', async () => {
+        const { coach, golfer } = await backend.createLinkedAccounts();
         const { code } = await coach.api.createInvite();
 
         const request = golfer.api.redeemInvite(code);
 
         await expect(request).rejects.toMatchObject({ code: 'already_linked', status: 409 });
-        await golfer.api.deleteCoachLink(link.id);
-        expect(await golfer.api.redeemInvite(code)).toMatchObject({ status: 'active' });
+    });
+
+    it('does not consume the code of a refused redemption', async () => {
+        const { coach, golfer } = await backend.createLinkedAccounts();
+        const otherGolfer = await backend.createAccount();
+        const { code } = await coach.api.createInvite();
+        await expect(golfer.api.redeemInvite(code)).rejects.toThrow('already_linked');
+
+        const link = await otherGolfer.api.redeemInvite(code);
+
+        expect(link.status).toBe('active');
     });
 
     it('refuses a redemption after 10 failures', async () => {

@@ -34,13 +34,13 @@ describeEachApi((backend) => {
 
     it('creates a plan with open items in the given order', async () => {
         const { coach, golfer } = await backend.createLinkedAccounts();
-        const lineItem = {
+        const startLineItem = {
             mode: 'startLine',
             targetDistanceM: null,
             reps: 20,
             dueDate: null,
         } as const;
-        const request = buildPlan(golfer, { items: [lineItem, DISTANCE_ITEM] });
+        const request = buildPlan(golfer, { items: [startLineItem, DISTANCE_ITEM] });
 
         const plan = await coach.api.createPlan(request);
 
@@ -49,19 +49,23 @@ describeEachApi((backend) => {
             ...request,
             coachDisplayName: 'Alex Reid',
             items: [
-                { ...lineItem, ...progress },
+                { ...startLineItem, ...progress },
                 { ...DISTANCE_ITEM, ...progress },
             ],
         });
     });
 
-    it('lists plans newest first for the golfer and the author', async () => {
-        const { coach, golfer } = await backend.createLinkedAccounts();
-        const olderPlan = await coach.api.createPlan(buildPlan(golfer));
-        const newerPlan = await coach.api.createPlan(buildPlan(golfer));
+    it.each([
+        ['golfer', 'listPlans'],
+        ['coach', 'listAuthoredPlans'],
+    ] as const)('lists plans newest first for the %s', async (role, methodName) => {
+        const accounts = await backend.createLinkedAccounts();
+        const olderPlan = await accounts.coach.api.createPlan(buildPlan(accounts.golfer));
+        const newerPlan = await accounts.coach.api.createPlan(buildPlan(accounts.golfer));
 
-        expect(await golfer.api.listPlans()).toEqual([newerPlan, olderPlan]);
-        expect(await coach.api.listAuthoredPlans()).toEqual([newerPlan, olderPlan]);
+        const plans = await accounts[role].api[methodName]();
+
+        expect(plans).toEqual([newerPlan, olderPlan]);
     });
 
     it('creates no second plan on a replay', async () => {
@@ -109,12 +113,19 @@ describeEachApi((backend) => {
         await expect(request).rejects.toMatchObject({ code: 'id_conflict', status: 409 });
     });
 
-    it('leaves a plan with the golfer alone after an unlink', async () => {
-        const { coach, golfer, link } = await createAssignedItem();
+    it('keeps a plan for the golfer after an unlink', async () => {
+        const { golfer, link } = await createAssignedItem();
 
         await golfer.api.deleteCoachLink(link.id);
 
         expect(await golfer.api.listPlans()).toHaveLength(1);
+    });
+
+    it('hides a plan from its author after an unlink', async () => {
+        const { coach, golfer, link } = await createAssignedItem();
+
+        await golfer.api.deleteCoachLink(link.id);
+
         expect(await coach.api.listAuthoredPlans()).toEqual([]);
     });
 

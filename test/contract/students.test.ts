@@ -107,27 +107,47 @@ describeEachApi((backend) => {
         await expect(coach.api.deleteSession(session.id)).rejects.toMatchObject(NOT_FOUND);
     });
 
-    it('hides a former student from the coach', async () => {
+    it('does not list a former student', async () => {
+        const { coach, golfer, link } = await backend.createLinkedAccounts();
+
+        await golfer.api.deleteCoachLink(link.id);
+
+        expect(await coach.api.listStudents(WEEK_START)).toEqual([]);
+    });
+
+    it("refuses a former student's session to the coach", async () => {
         const { coach, golfer, link } = await backend.createLinkedAccounts();
         const session = await storeSession(golfer);
 
         await golfer.api.deleteCoachLink(link.id);
 
-        expect(await coach.api.listStudents(WEEK_START)).toEqual([]);
         await expect(coach.api.getSession(session.id)).rejects.toMatchObject(NOT_FOUND);
-        await expect(coach.api.listStudentSessions(golfer.user.id, null)).rejects.toMatchObject(
-            NOT_FOUND,
-        );
     });
 
-    it("gives a coach-run session to the student alone, with the coach's name", async () => {
+    it("refuses a former student's session list to the coach", async () => {
+        const { coach, golfer, link } = await backend.createLinkedAccounts();
+        await golfer.api.deleteCoachLink(link.id);
+
+        const request = coach.api.listStudentSessions(golfer.user.id, null);
+
+        await expect(request).rejects.toMatchObject(NOT_FOUND);
+    });
+
+    it("returns a coach-run session to the student with the coach's name", async () => {
         const { coach, golfer } = await backend.createLinkedAccounts();
         const session = buildSession(golfer, { runById: coach.user.id });
 
         await uploadSessions(coach, [session]);
 
-        const golferPage = await golfer.api.getSessionChanges(null);
-        expect(golferPage.sessions).toEqual([{ ...session, runByDisplayName: 'Alex Reid' }]);
+        const { sessions } = await golfer.api.getSessionChanges(null);
+        expect(sessions).toEqual([{ ...session, runByDisplayName: 'Alex Reid' }]);
+    });
+
+    it("omits a coach-run session from the coach's own history", async () => {
+        const { coach, golfer } = await backend.createLinkedAccounts();
+
+        await uploadSessions(coach, [buildSession(golfer, { runById: coach.user.id })]);
+
         expect(await coach.api.getSessionChanges(null)).toMatchObject({ sessions: [] });
     });
 

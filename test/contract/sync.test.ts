@@ -74,20 +74,26 @@ describeEachApi((backend) => {
         expect(await golfer.api.getSession(session.id)).toMatchObject(session);
     });
 
-    it('rejects an invalid entry and stores the rest of its batch', async () => {
+    it('returns a result for each entry under its id', async () => {
         const golfer = await backend.createAccount();
-        const invalidSession = buildSession(golfer, { stimp: 20 });
-        const validSession = buildSession(golfer, { seed: 2 });
+        const sessions = [buildSession(golfer, { stimp: 20 }), buildSession(golfer, { seed: 2 })];
 
-        const results = await uploadSessions(golfer, [invalidSession, validSession]);
+        const results = await uploadSessions(golfer, sessions);
 
         expect(results).toEqual([
             { id: 'entry-0', status: 'rejected', errorCode: 'validation_failed' },
             { id: 'entry-1', status: 'accepted', errorCode: null },
         ]);
-        expect(await golfer.api.getSessionChanges(null)).toMatchObject({
-            sessions: [validSession],
-        });
+    });
+
+    it('stores the valid entry that follows an invalid one', async () => {
+        const golfer = await backend.createAccount();
+        const validSession = buildSession(golfer, { seed: 2 });
+
+        await uploadSessions(golfer, [buildSession(golfer, { stimp: 20 }), validSession]);
+
+        const { sessions } = await golfer.api.getSessionChanges(null);
+        expect(sessions).toMatchObject([validSession]);
     });
 
     it('refuses a batch of 51 entries', async () => {
