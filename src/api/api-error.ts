@@ -25,7 +25,7 @@ export function getErrorCode(error: unknown): ApiErrorCode {
     return error instanceof ApiError ? error.code : 'internal_error';
 }
 
-/** For a request whose purpose is already met when its record no longer exists. */
+/** Treats a `not_found` rejection of `request` as success. */
 export async function ignoreNotFound(request: Promise<unknown>): Promise<void> {
     try {
         await request;

@@ -19,7 +19,7 @@ function createResponseError({ status, data }: AxiosResponse<unknown>): ApiError
     const body = errorResponseSchema.safeParse(data);
     if (body.success) return new ApiError(body.data.code, status);
 
-    // A proxy answers these with a body of its own.
+    // A proxy can return these statuses without the API's error body.
     if (status === HttpStatusCode.PayloadTooLarge) return new ApiError('request_too_large', status);
     if (status >= HttpStatusCode.InternalServerError) {
         return new ApiError('service_unavailable', status);

@@ -10,7 +10,7 @@ export function forgetBall({ storage, syncQueue }: LocalData): void {
     storage.ball.resetValue();
 }
 
-/** A phone has one ball, so saving another ball forgets the previous one. */
+/** Only one ball is stored: a different `fields.id` deletes the previous ball. */
 export function saveBall(localData: LocalData, fields: Omit<Ball, 'ownerId' | 'lastSeen'>): void {
     const { storage, syncQueue } = localData;
     if (storage.ball.getValue()?.id !== fields.id) forgetBall(localData);

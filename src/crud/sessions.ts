@@ -3,7 +3,7 @@ import { getSessionRecordKey } from '@/storage/queue-entry';
 
 import type { LocalData } from './local-data';
 
-/** The session goes first. Putts without a session are removed before the next one starts. */
+/** Removes the session before its putts. After an interruption, `startSession` removes orphans. */
 export function removeActiveSession({ storage }: LocalData): void {
     storage.activeSession.resetValue();
     storage.activePutts.removeAllItems();

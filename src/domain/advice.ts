@@ -7,7 +7,6 @@ const BIAS_THRESHOLD_DEG = 0.25;
 export const DISTANCE_ERROR_THRESHOLD_PCT = 10;
 export const MIN_RELIABLE_PUTT_COUNT = 5;
 
-/** The drill that trains each piece of advice. */
 export const ADVICE_DRILL_MODES: Record<AdviceCode, DrillMode> = {
     startLine: 'startLine',
     speedControl: 'consistency',

@@ -36,7 +36,7 @@ it.each([
     expect(findBestScoreAtTarget(SESSIONS, targetDistanceM)).toBe(expectedScore);
 });
 
-it('credits a tied best score to the earlier session', () => {
+it('returns the earlier session for a tied best score', () => {
     expect(findBestSessionIds(SESSIONS)).toEqual(['day-2', 'start-line']);
 });
 
@@ -54,11 +54,14 @@ describe('compareWithEarlierDrills', () => {
     it.each([
         [80, false],
         [81, true],
-    ])('for a score of %d after a best of 80 sets isPersonalBest to %s', (score, expected) => {
-        const drill = createDistanceDrill(9, score);
+    ])(
+        'for a score of %d after a best of 80 sets isPersonalBest to %s',
+        (score, expectedResult) => {
+            const drill = createDistanceDrill(9, score);
 
-        expect(compareWithEarlierDrills(drill, SESSIONS).isPersonalBest).toBe(expected);
-    });
+            expect(compareWithEarlierDrills(drill, SESSIONS).isPersonalBest).toBe(expectedResult);
+        },
+    );
 
     it.each([
         ['the first drill', createDistanceDrill(1, 70)],

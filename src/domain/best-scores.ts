@@ -1,12 +1,12 @@
 import { greatest, least, max } from 'd3-array';
 
 import { DRILL_MODES } from './drills';
-import type { Exercise, Session, SessionMode } from './types';
+import type { ModeAndTarget, Session, SessionMode } from './types';
 
 export interface ScoreComparison {
     /** Points gained since the last drill with the same mode and target; null without one. */
     scoreChange: number | null;
-    /** Whether the score beats every earlier score of its drill type. */
+    /** True if `score` exceeds every earlier score of the same mode; false without one. */
     isPersonalBest: boolean;
 }
 
@@ -38,7 +38,7 @@ export function findBestSessionIds(sessions: readonly Session[]): string[] {
 }
 
 export function compareWithEarlierDrills(
-    drill: Exercise & Pick<Session, 'score' | 'startedAt'>,
+    drill: ModeAndTarget & Pick<Session, 'score' | 'startedAt'>,
     sessions: readonly Session[],
 ): ScoreComparison {
     if (drill.score === null) return { scoreChange: null, isPersonalBest: false };

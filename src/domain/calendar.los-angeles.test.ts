@@ -7,7 +7,7 @@ import {
     countDaysBetween,
     getLocalDate,
     getStartTimestamp,
-    getWeekStart,
+    getMondayOfWeek,
 } from './calendar';
 
 // The clocks go forward on 2027-03-14 and back on 2027-11-07.
@@ -24,7 +24,7 @@ it.each([
     ['2027-03-15T00:00:00-07:00', '2027-03-15'],
     ['2027-11-07T23:30:00-08:00', '2027-11-01'],
 ])('puts %s in the week of %s', (time, expectedWeekStart) => {
-    expect(getWeekStart(time)).toBe(expectedWeekStart);
+    expect(getMondayOfWeek(time)).toBe(expectedWeekStart);
 });
 
 it.each([

@@ -2,7 +2,7 @@
  * @jest-environment ./test/time-zone-environment.js
  * @jest-environment-options {"timeZone": "America/Santiago"}
  */
-import { addDays, countDaysBetween, getStartTimestamp, getWeekStart } from './calendar';
+import { addDays, countDaysBetween, getStartTimestamp, getMondayOfWeek } from './calendar';
 
 // Sunday 2024-09-08 had no midnight: the clocks went from 23:59 to 01:00.
 
@@ -11,7 +11,7 @@ it('starts the day without a midnight at 01:00', () => {
 });
 
 it('puts that day in the week of the Monday before', () => {
-    expect(getWeekStart('2024-09-08')).toBe('2024-09-02');
+    expect(getMondayOfWeek('2024-09-08')).toBe('2024-09-02');
 });
 
 it.each([

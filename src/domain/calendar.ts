@@ -21,7 +21,7 @@ export function countDaysBetween(earlierDate: LocalDate, laterDate: LocalDate): 
 }
 
 /** Returns the Monday of the week that contains `time`. */
-export function getWeekStart(time: ConfigType): LocalDate {
+export function getMondayOfWeek(time: ConfigType): LocalDate {
     const day = dayjs(time);
     const daysSinceMonday = (day.day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
     return getLocalDate(day.subtract(daysSinceMonday, 'day'));

@@ -27,8 +27,8 @@ export function convertToDisplayDistance(distanceM: number, units: Units): numbe
 }
 
 /**
- * Returns `typedTarget` in metres. A target left as it was prefilled keeps its exact value, so a
- * plan's 3 m does not become 2.99 m by being shown as 9.8 ft.
+ * Returns `typedTarget` in metres, or `prefilledM` if `typedTarget` equals its displayed value.
+ * Otherwise a prefilled 3 m, displayed as 9.8 ft, would convert back to 2.99 m.
  */
 export function resolveTargetM(typedTarget: number, units: Units, prefilledM: number): number {
     const target = roundHalfUp(typedTarget, DISTANCE_DECIMAL_COUNTS[units]);

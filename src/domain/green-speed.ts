@@ -4,8 +4,8 @@ import { calculateStimp } from './roll';
 
 export const MEASUREMENT_PUTT_COUNT = 3;
 
-/** The widest accepted gap between two putts' stimps, as a fraction of the mean. */
-const MAX_RELATIVE_DISAGREEMENT = 0.2;
+/** Upper limit of (maxStimp − minStimp) / meanStimp. */
+const MAX_RELATIVE_RANGE = 0.2;
 const MIN_MEDIUM_STIMP = 8.5;
 const MAX_MEDIUM_STIMP = 10.5;
 
@@ -24,7 +24,7 @@ export function measureGreen(rolls: MeasuredRoll[]): GreenMeasurement {
     const meanStimp = calculateMean(stimps);
     const minStimp = Math.min(...stimps);
     const maxStimp = Math.max(...stimps);
-    if (removeFloatError((maxStimp - minStimp) / meanStimp) > MAX_RELATIVE_DISAGREEMENT) {
+    if (removeFloatError((maxStimp - minStimp) / meanStimp) > MAX_RELATIVE_RANGE) {
         return { status: 'inconsistent', minStimp, maxStimp };
     }
 

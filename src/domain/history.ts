@@ -1,6 +1,6 @@
 import { descending } from 'd3-array';
 
-import { addDays, getStartTimestamp, getWeekStart, type LocalDate } from './calendar';
+import { addDays, getStartTimestamp, getMondayOfWeek, type LocalDate } from './calendar';
 import type { Session, SessionMode, Surface } from './types';
 
 /** Both ends are inclusive; a missing end is open. */
@@ -38,7 +38,7 @@ export function filterSessions(
     );
 }
 
-/** `sessions` must be newest first, so that a date is parsed once a week, not once a session. */
+/** `sessions` must be sorted newest first, so that only one date per week is parsed. */
 export function groupSessionsByWeek(sessions: readonly Session[]): SessionWeek[] {
     const weeks: SessionWeek[] = [];
     let weekStartTimestamp = '';
@@ -47,7 +47,7 @@ export function groupSessionsByWeek(sessions: readonly Session[]): SessionWeek[]
         if (currentWeek && session.startedAt >= weekStartTimestamp) {
             currentWeek.sessions.push(session);
         } else {
-            const weekStart = getWeekStart(session.startedAt);
+            const weekStart = getMondayOfWeek(session.startedAt);
             weekStartTimestamp = getStartTimestamp(weekStart);
             weeks.push({ weekStart, sessions: [session] });
         }

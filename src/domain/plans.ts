@@ -35,7 +35,7 @@ export function addCompletedRound(item: PlanItem, score: number): PlanItem {
     };
 }
 
-/** Returns an item for each drill that recent advice calls for. `sessions` are newest first. */
+/** Returns one item per drill mode in the recent advice. `sessions` must be newest first. */
 export function suggestPlanItems(sessions: readonly Session[], today: LocalDate): PlanItemCreate[] {
     const recentSessions = sessions.slice(0, RECENT_ADVICE_SESSION_COUNT);
     return DRILL_MODES.flatMap((mode) => {

@@ -7,7 +7,7 @@ export function isDrillComplete(putts: readonly EvaluatedStroke[], mode: Session
     return mode !== 'free' && selectIncludedPutts(putts).length >= DRILL_PUTT_COUNT;
 }
 
-/** Returns why a session takes no more putts, or null while it does. */
+/** Returns null while the session accepts more putts. */
 export function getStopReason(
     putts: readonly EvaluatedStroke[],
     mode: SessionMode,
@@ -26,7 +26,7 @@ export function getRestoreBlocker(
     return isComplete ? 'drillComplete' : null;
 }
 
-/** Returns how much faster `putt` was than the included `earlierPutts`, or null without any. */
+/** Relative to the mean speed of the included `earlierPutts`; null if there are none. */
 export function calculatePaceDifferencePct(
     putt: EvaluatedStroke,
     earlierPutts: readonly EvaluatedStroke[],

@@ -58,7 +58,7 @@ export function evaluateStroke(stroke: StrokeReadings, setup: SessionSetup): Eva
     return { strokeId, speedMs, launchDeg, spinRpm, startLineDeg, estDistanceM, score, excluded };
 }
 
-/** Returns the score so far: null in free practice, and until a spread has two putts. */
+/** Returns null in mode `free`, and in mode `consistency` with fewer than two included putts. */
 export function calculateRunningScore(
     putts: readonly EvaluatedStroke[],
     mode: SessionMode,

@@ -42,7 +42,7 @@ export function calculateSessionStatistics(
     };
 }
 
-/** Figures that a session does not store, because they are shown only beside its putts. */
+/** Not stored with a session: they are displayed only where its putts are loaded. */
 export interface PuttStatistics {
     avgDistanceM: number;
     avgLaunchDeg: number;

@@ -1,6 +1,6 @@
 import { range, sum } from 'd3-array';
 
-import { addDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from './calendar';
+import { addDays, DAYS_PER_WEEK, getMondayOfWeek, type LocalDate } from './calendar';
 import { filterSessions, groupSessionsByWeek, type SessionWeek } from './history';
 import type { Session, SessionStatistics } from './types';
 
@@ -17,8 +17,8 @@ export interface TrendPoint {
     value: number | null;
 }
 
-/** Returns null if `session` says nothing about `metric`. */
-export function getMetricValue(session: SessionStatistics, metric: TrendMetric): number | null {
+/** Returns null if `metric` is undefined for `session`. */
+export function getTrendValue(session: SessionStatistics, metric: TrendMetric): number | null {
     switch (metric) {
         case 'startLineError':
             return session.avgAbsStartLineDeg;
@@ -35,7 +35,7 @@ export function selectRecentWeeks(
     weekCount: number,
     today: LocalDate,
 ): SessionWeek[] {
-    const startDate = addDays(getWeekStart(today), -(weekCount - 1) * DAYS_PER_WEEK);
+    const startDate = addDays(getMondayOfWeek(today), -(weekCount - 1) * DAYS_PER_WEEK);
     const weeksWithSessions = groupSessionsByWeek(filterSessions(sessions, { startDate }));
     return range(weekCount).map((weekIndex) => {
         const weekStart = addDays(startDate, weekIndex * DAYS_PER_WEEK);
@@ -50,7 +50,7 @@ export function hasEnoughTrendData(weeks: SessionWeek[]): boolean {
 
 function calculateWeightedMean(sessions: Session[], metric: TrendMetric): number | null {
     const samples = sessions.flatMap((session) => {
-        const value = getMetricValue(session, metric);
+        const value = getTrendValue(session, metric);
         return value === null ? [] : { value, weight: session.puttCount };
     });
     if (samples.length === 0) return null;

@@ -21,7 +21,6 @@ export type Surface = Schemas['Surface'];
 export type Units = Schemas['Units'];
 export type User = Schemas['User'];
 
-/** What the ball's sensors measured in one stroke. */
 export type StrokeReadings = Pick<
     Putt,
     'strokeId' | 'speedMs' | 'launchDeg' | 'spinRpm' | 'startLineDeg'
@@ -31,10 +30,10 @@ export type Stroke = StrokeReadings & { batteryPct: number };
 
 export type EvaluatedStroke = StrokeReadings & Pick<Putt, 'estDistanceM' | 'score' | 'excluded'>;
 
-/** A mode with its target, which only the distance drill has. */
-export type Exercise = Pick<Session, 'mode' | 'targetDistanceM'>;
+/** `targetDistanceM` is null unless `mode` is `distance`. */
+export type ModeAndTarget = Pick<Session, 'mode' | 'targetDistanceM'>;
 
-export type SessionSetup = Exercise & Pick<Session, 'stimp'>;
+export type SessionSetup = ModeAndTarget & Pick<Session, 'stimp'>;
 
 export type SessionStatistics = Pick<
     Session,

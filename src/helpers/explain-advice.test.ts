@@ -32,7 +32,7 @@ describe('speed advice', () => {
         );
     });
 
-    it('allows for deliberate changes of distance in free practice', () => {
+    it('adds the caveat about changing distance in free practice', () => {
         const session = createSession({ mode: 'free', speedSdPct: 6 });
 
         expect(explainAdvice('speedControl', session, 'metric')).toContain(
@@ -41,7 +41,7 @@ describe('speed advice', () => {
     });
 });
 
-it('says what a distance error leaves to the target', () => {
+it('converts the distance error into a length', () => {
     const session = createSession({
         mode: 'distance',
         targetDistanceM: 3,
@@ -53,7 +53,7 @@ it('says what a distance error leaves to the target', () => {
     );
 });
 
-it('claims no speed spread for a single putt', () => {
+it('omits the speed spread for a single putt', () => {
     const session = createSession({ puttCount: 1, avgAbsStartLineDeg: 0.3 });
 
     expect(explainAdvice('withinThresholds', session, 'metric')).toBe(

@@ -14,7 +14,7 @@ import { t } from '@/locale';
 import {
     formatAngle,
     formatApproximateDistance,
-    formatGap,
+    formatLength,
     formatPercent,
     formatTarget,
 } from './format-measurements';
@@ -48,7 +48,7 @@ function explainSpeedControl(
     return joinSentences(
         t('advice.speedEvidence', { spread: formatPercent(speedSdPct) }),
         t('advice.speedCost', {
-            error: formatGap(estimateDistanceSpread(speedSdPct, distanceM), units),
+            error: formatLength(estimateDistanceSpread(speedSdPct, distanceM), units),
             distance: formatApproximateDistance(distanceM, units),
         }),
     );
@@ -61,7 +61,7 @@ function explainDistanceControl(session: AdvisedSession, units: Units): string {
     return joinSentences(
         t('advice.distanceEvidence', { error: formatPercent(avgDistanceErrorPct) }),
         t('advice.distanceCost', {
-            error: formatGap((avgDistanceErrorPct / 100) * targetDistanceM, units),
+            error: formatLength((avgDistanceErrorPct / 100) * targetDistanceM, units),
             distance: formatTarget(targetDistanceM, units),
         }),
     );
@@ -89,7 +89,7 @@ function describeEvidence(code: AdviceCode, session: AdvisedSession, units: Unit
     }
 }
 
-/** Returns the number behind a line of advice, what it costs, and any reason to trust it less. */
+/** Returns the statistic of `session` that triggered `code`, its effect, and any caveats. */
 export function explainAdvice(code: AdviceCode, session: AdvisedSession, units: Units): string {
     const { mode, puttCount } = session;
     return joinSentences(

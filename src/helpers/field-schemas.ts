@@ -56,7 +56,7 @@ export const newPasswordSchema = passwordSchema.refine(
     t('validation.tooShort', { min: MIN_PASSWORD_LENGTH }),
 );
 
-/** Also accepts the whole message that a coach shares. */
+/** `text` can be the code alone or the whole `invite.shareMessage`. */
 function normalizeInviteCode(text: string): string {
     const code = text.replace(t('invite.shareMessage', { code: '' }), '');
     return code.replace(/[\s\-\u2010-\u2015]/g, '').toUpperCase();

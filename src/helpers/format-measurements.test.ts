@@ -4,7 +4,7 @@ import {
     formatAngle,
     formatApproximateDistance,
     formatBattery,
-    formatGap,
+    formatLength,
     formatLengthError,
     formatPaceDifference,
     formatPercent,
@@ -59,8 +59,8 @@ it.each([
     [1.44, 'metric', '1.4 m'],
     [0.127, 'imperial', '5 in'],
     [0.3, 'imperial', '1 ft'],
-] as const)('formats a gap of %d m in %s units as %s', (gapM, units, expectedText) => {
-    expect(formatGap(gapM, units)).toBe(expectedText);
+] as const)('formats a length of %d m in %s units as %s', (lengthM, units, expectedText) => {
+    expect(formatLength(lengthM, units)).toBe(expectedText);
 });
 
 it.each([

@@ -10,7 +10,7 @@ import {
 } from '@/domain';
 import { t } from '@/locale';
 
-/** A figure and its unit, apart so that the unit can be set smaller. */
+/** `value` and `unit` are separate, so that they can be rendered in different text variants. */
 export interface Quantity {
     value: string;
     unit?: string;
@@ -90,27 +90,31 @@ export function getStartLineQuantity(
 
 const SMALL_UNITS_PER_DISTANCE_UNIT: Record<Units, number> = { metric: 100, imperial: 12 };
 
-interface RoundedGap {
+interface RoundedLength {
     amount: number;
     scale: 'distance' | 'smallDistance';
 }
 
 /** Uses centimetres below a metre, and inches below a foot. */
-export function roundGap(gapM: number, units: Units): RoundedGap {
-    const lengthM = Math.abs(gapM);
-    const amount = roundHalfUp(convertToSmallUnit(lengthM, units));
+export function roundLength(lengthM: number, units: Units): RoundedLength {
+    const absoluteM = Math.abs(lengthM);
+    const amount = roundHalfUp(convertToSmallUnit(absoluteM, units));
     if (amount < SMALL_UNITS_PER_DISTANCE_UNIT[units]) return { amount, scale: 'smallDistance' };
-    return { amount: roundHalfUp(convertFromMeters(lengthM, units), 1), scale: 'distance' };
+    return { amount: roundHalfUp(convertFromMeters(absoluteM, units), 1), scale: 'distance' };
 }
 
-export function formatGap(gapM: number, units: Units): string {
-    const { amount, scale } = roundGap(gapM, units);
+export function formatLength(lengthM: number, units: Units): string {
+    const { amount, scale } = roundLength(lengthM, units);
     return `${amount} ${t(`units.${scale}.${units}`)}`;
 }
 
 /** Returns "12 cm long". `errorM` is negative for a short putt. */
-export function formatLengthError(errorM: number, units: Units, formatAmount = formatGap): string {
-    if (roundGap(errorM, units).amount === 0) return t('lengthErrors.none');
+export function formatLengthError(
+    errorM: number,
+    units: Units,
+    formatAmount = formatLength,
+): string {
+    if (roundLength(errorM, units).amount === 0) return t('lengthErrors.none');
 
     const distance = formatAmount(errorM, units);
     return t(errorM > 0 ? 'lengthErrors.long' : 'lengthErrors.short', { distance });

@@ -1,4 +1,4 @@
-import type { EvaluatedStroke, Exercise, SessionMode, TrendMetric, Units } from '@/domain';
+import type { EvaluatedStroke, ModeAndTarget, SessionMode, TrendMetric, Units } from '@/domain';
 import { t } from '@/locale';
 
 import {
@@ -18,7 +18,10 @@ export const PUTT_READINGS = ['speed', 'distance', 'startLine', 'launch', 'spin'
 export type PuttReading = (typeof PUTT_READINGS)[number];
 
 /** Returns "Distance · 3 m" or "Free practice". */
-export function formatExercise({ mode, targetDistanceM }: Exercise, units: Units): string {
+export function formatModeAndTarget(
+    { mode, targetDistanceM }: ModeAndTarget,
+    units: Units,
+): string {
     const target = targetDistanceM !== null && formatTarget(targetDistanceM, units);
     return joinDetails(t(`modes.${mode}`), target);
 }
@@ -27,7 +30,7 @@ export function formatShortMode(mode: SessionMode): string {
     return mode === 'free' ? t('freeModeShort') : t(`modes.${mode}`);
 }
 
-export function formatMetricValue(metric: TrendMetric, value: number | null): string {
+export function formatTrendValue(metric: TrendMetric, value: number | null): string {
     if (value === null) return NO_VALUE;
     return metric === 'startLineError' ? formatAngle(value) : formatPercent(value);
 }

@@ -1,4 +1,4 @@
-/** Stands where a figure would be. */
+/** Placeholder for a missing value. */
 export const NO_VALUE = '–';
 
 type OptionalText = string | null | undefined | false;
@@ -7,7 +7,7 @@ export function joinDetails(...details: OptionalText[]): string {
     return details.filter(Boolean).join(' · ');
 }
 
-/** Joins with commas, which speech and screen readers pause at. */
+/** A comma separator produces a pause in speech synthesis and screen readers. */
 export function joinPhrases(...phrases: OptionalText[]): string {
     return phrases.filter(Boolean).join(', ');
 }

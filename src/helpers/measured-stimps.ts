@@ -1,4 +1,4 @@
 import { Emitter } from './emitter';
 
-/** Carries the result of Measure Green back to the setup form, which stays mounted beneath it. */
+/** Emits the stimp from `MeasureGreenScreen` to the setup form, which stays mounted. */
 export const measuredStimps = new Emitter<number>();

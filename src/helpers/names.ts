@@ -19,9 +19,9 @@ function normalizeForSearch(text: string): string {
 }
 
 /** Ignores case, accents, apostrophes, extra spaces and word order. */
-export function matchesSearch(text: string, search: string): boolean {
+export function matchesSearch(text: string, query: string): boolean {
     const normalizedText = normalizeForSearch(text);
-    return splitWords(normalizeForSearch(search)).every((word) => normalizedText.includes(word));
+    return splitWords(normalizeForSearch(query)).every((word) => normalizedText.includes(word));
 }
 
 export function sortByName<Person extends { displayName: string }>(people: Person[]): Person[] {

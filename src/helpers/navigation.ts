@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
-import type { Exercise, PlanItem } from '@/domain';
+import type { ModeAndTarget, PlanItem } from '@/domain';
 
-interface SetupPrefill extends Partial<Exercise> {
+interface SetupPrefill extends Partial<ModeAndTarget> {
     planItemId?: string;
     studentId?: string;
 }
 
-/** A screen opened from a link has nothing behind it. */
+/** Falls back to Home when the back stack is empty, as it can be after a deep link. */
 export function goBack(): void {
     if (router.canGoBack()) router.back();
     else router.replace('/');

@@ -4,7 +4,7 @@ import {
     convertFromMeters,
     convertSpeed,
     type EvaluatedStroke,
-    type Exercise,
+    type ModeAndTarget,
     getStopReason,
     roundHalfUp,
     type Units,
@@ -14,7 +14,7 @@ import { t } from '@/locale';
 import {
     formatLengthError,
     formatPaceDifference,
-    roundGap,
+    roundLength,
     roundStartLine,
 } from './format-measurements';
 import { joinPhrases } from './format-text';
@@ -22,11 +22,11 @@ import { joinPhrases } from './format-text';
 interface PuttInSession {
     putt: EvaluatedStroke;
     earlierPutts: readonly EvaluatedStroke[];
-    session: Exercise;
+    session: ModeAndTarget;
 }
 
-function describeGap(gapM: number, units: Units): string {
-    const { amount, scale } = roundGap(gapM, units);
+function describeLength(lengthM: number, units: Units): string {
+    const { amount, scale } = roundLength(lengthM, units);
     return t(`speech.${scale}.${units}`, { count: amount });
 }
 
@@ -61,11 +61,11 @@ function describePutt(puttInSession: PuttInSession, units: Units): string {
     const trainedValue =
         session.targetDistanceM === null
             ? startLine
-            : formatLengthError(putt.estDistanceM - session.targetDistanceM, units, describeGap);
+            : formatLengthError(putt.estDistanceM - session.targetDistanceM, units, describeLength);
     return joinPhrases(trainedValue, t('counts.points', { count: putt.score }));
 }
 
-/** Returns what is said after a putt: the value that the mode trains, and how the session ends. */
+/** Returns the utterance for a putt: the mode's primary value, then the stop reason, if any. */
 export function createSpokenResult(puttInSession: PuttInSession, units: Units): string {
     const { putt, earlierPutts, session } = puttInSession;
     const putts = [...earlierPutts, putt];

@@ -14,7 +14,7 @@ export function useActivePutts(): readonly Putt[] {
     return useStore(useAccount().storage.activePutts.store);
 }
 
-/** Keeps strokes out of the active session while the calling screen is mounted. */
+/** Suspends recording while the calling component is mounted. */
 export function useSuspendedRecording(): void {
     const { liveSession } = useAccount();
     useEffect(() => liveSession.suspendRecording(), [liveSession]);

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-/** Returns `value` as it last was while the calling screen was in front. */
+/** Returns `value` from the last render in which the calling screen was focused. */
 export function useFocusedValue<Value>(value: Value): Value {
     const isFocused = useIsFocused();
     const [focusedValue, setFocusedValue] = useState(value);

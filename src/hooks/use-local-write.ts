@@ -5,10 +5,10 @@ import { reportFailure } from '@/services/crash-reporter';
 import { useRequiredContext } from './use-required-context';
 import { useServices } from './use-services';
 
-/** Holds the function that tells the user about a failed write. */
+/** Provides the callback that opens the write-failure sheet. */
 export const WriteFailureContext = createContext<(() => void) | null>(null);
 
-/** Returns a function that runs `write`, and returns false if it threw, as on a full phone. */
+/** The returned function runs `write`. If that throws, it shows an error and returns false. */
 export function useLocalWrite(): (write: () => void) => boolean {
     const { crashReporter } = useServices();
     const showFailure = useRequiredContext(WriteFailureContext, 'WriteFailureContext');

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { useServices } from './use-services';
 
-/** Keeps the display on while the calling screen is in front. */
+/** Holds a wake lock while the calling screen is focused. */
 export function useScreenAwake(): void {
     const { handsFree } = useServices();
     useFocusEffect(useCallback(() => handsFree.keepScreenAwake(), [handsFree]));

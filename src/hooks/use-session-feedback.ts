@@ -10,14 +10,14 @@ import type { RecordedPutt } from '@/stores/live-session';
 
 import { useAccount } from './use-account';
 import { useServices } from './use-services';
-import { useUnits } from './use-user';
+import { useUnits } from './use-signed-in-user';
 
 function selectHaptic({ putt, earlierPutts, session }: RecordedPutt): HapticKind {
     if (putt.excluded) return 'warning';
     return getStopReason([...earlierPutts, putt], session.mode) ? 'success' : 'impact';
 }
 
-/** Tells a golfer who is not looking at the phone about each putt, and when putts are not kept. */
+/** Plays a haptic and an announcement for each putt, failed write and connection change. */
 export function useSessionFeedback(): void {
     const { ballConnection, liveSession, storage } = useAccount();
     const { handsFree } = useServices();

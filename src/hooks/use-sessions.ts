@@ -7,7 +7,7 @@ import { useAccount } from './use-account';
 import { useFocusedValue } from './use-focused-value';
 import { useQueueEntries } from './use-sync';
 
-/** Returns the user's saved sessions, newest first. A covered screen updates on focus. */
+/** Returns the user's saved sessions, newest first. Updates only while the screen is focused. */
 export function useSessions(): Session[] {
     const { storage } = useAccount();
     const syncedSessions = useFocusedValue(useStore(storage.syncedSessions.summaries.store));
@@ -15,7 +15,7 @@ export function useSessions(): Session[] {
     return applySessionChanges(syncedSessions, queueEntries, storage.userId);
 }
 
-/** Returns false while the first download is still bringing sessions to this phone. */
+/** Returns false until the initial download has stored its last page. */
 export function useIsHistoryComplete(): boolean {
     return useStore(useAccount().storage.downloadState.store, (state) => state.isComplete);
 }

@@ -25,12 +25,12 @@ export function useSessionQueueEntry(sessionId: string): QueueEntry | undefined 
     return useStore(storage.queueEntries.store, () => syncQueue.findEntry(recordKey));
 }
 
-/** Returns why the last sync stopped early, or null if it finished. */
+/** Returns null if the last sync run succeeded. */
 export function useSyncErrorCode(): ApiErrorCode | null {
     return useStore(useAccount().syncWorker.store, (status) => status.errorCode);
 }
 
-/** There are no push messages, so a screen that shows other people's changes syncs when opened. */
+/** For screens that display remote changes: the server sends no push notifications. */
 export function useSyncOnFocus(): void {
     const { syncWorker } = useAccount();
     useFocusEffect(useCallback(() => void syncWorker.requestSync(), [syncWorker]));

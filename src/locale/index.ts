@@ -32,7 +32,7 @@ void i18n.init({
     lng: 'en',
     resources: { en: { translation } },
     initAsync: false,
-    // React renders strings as text, so HTML escaping would only garble names.
+    // React renders strings as text, so escaped values would display as HTML entities.
     interpolation: { escapeValue: false },
 });
 

@@ -46,7 +46,7 @@ describe('after an unlink', () => {
         expect(queryClient.getQueryData(options.queryKey)).toBeUndefined();
     });
 
-    it('takes the sessions away from a screen that is showing them', async () => {
+    it('clears the sessions of a mounted observer', async () => {
         const { phone, student, link } = await setUpCoachPhone();
         const { queryClient, queries } = phone.account;
         await student.uploadSession();

@@ -25,7 +25,7 @@ function evictFormerStudents(
     students: Student[],
 ): void {
     const studentIds = new Set<unknown>(students.map((student) => student.id));
-    // Unlike a removal, a reset also takes the data away from a mounted screen.
+    // Unlike `removeQueries`, `resetQueries` also clears the data of mounted observers.
     void queryClient.resetQueries({
         queryKey: [STUDENT_DATA_KEY],
         predicate: ({ queryKey: [, studentId] }) => !studentIds.has(studentId),
@@ -35,7 +35,7 @@ function evictFormerStudents(
     );
 }
 
-/** Keeps the coaching lists on the phone, so that they open on a green without signal. */
+/** Persists the coaching queries in `storage`, so that their data is available offline. */
 export function startPersistedQueries(
     queryClient: QueryClient,
     queries: QueryOptions,

@@ -4,14 +4,14 @@ import { type ApiErrorCode, getErrorCode } from '@/api/api-error';
 
 import { type QueryOptions, STUDENT_DATA_KEY } from './query-options';
 
-/** What a request about a student answers once the link has ended. */
+/** The error codes of a request for a student whose coach link has ended. */
 const ENDED_LINK_CODES: ApiErrorCode[] = ['not_found', 'coach_link_inactive'];
 
 export function createQueryClient(queries: QueryOptions, onUnauthorized: () => void): QueryClient {
-    function handleError(error: Error, canConcernStudent: boolean): void {
+    function handleError(error: Error, isStudentRelated: boolean): void {
         const errorCode = getErrorCode(error);
         if (errorCode === 'unauthorized') onUnauthorized();
-        if (canConcernStudent && ENDED_LINK_CODES.includes(errorCode)) {
+        if (isStudentRelated && ENDED_LINK_CODES.includes(errorCode)) {
             void queryClient.invalidateQueries(queries.students);
         }
     }

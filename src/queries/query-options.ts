@@ -1,9 +1,9 @@
 import { queryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/api-client';
-import { getStartTimestamp, getWeekStart, type Session } from '@/domain';
+import { getStartTimestamp, getMondayOfWeek, type Session } from '@/domain';
 
-/** Starts the key of every query that holds one student's sessions. The student's id follows. */
+/** Key prefix of the queries for one student's sessions. The second element is `studentId`. */
 export const STUDENT_DATA_KEY = 'studentData';
 
 async function fetchAllStudentSessions(api: ApiClient, studentId: string): Promise<Session[]> {
@@ -21,7 +21,7 @@ export function createQueryOptions(api: ApiClient) {
         coachLinks: queryOptions({ queryKey: ['coachLinks'], queryFn: () => api.listCoachLinks() }),
         students: queryOptions({
             queryKey: ['students'],
-            queryFn: () => api.listStudents(getStartTimestamp(getWeekStart(new Date()))),
+            queryFn: () => api.listStudents(getStartTimestamp(getMondayOfWeek(new Date()))),
         }),
         authoredPlans: queryOptions({
             queryKey: ['authoredPlans'],

@@ -8,7 +8,7 @@ type Operation = 'bluetooth' | 'export' | 'render' | 'storage' | 'sync' | 'token
 
 const IDENTIFIER_PATTERN = /^\w{1,40}$/;
 
-function getErrorCode(error: Error): string {
+function getReportableCode(error: Error): string {
     const code = 'code' in error ? String(error.code) : '';
     return IDENTIFIER_PATTERN.test(code) ? code : 'none';
 }
@@ -24,7 +24,9 @@ function getStackFrames(error: Error): string[] {
  */
 export function reportFailure(reporter: CrashReporter, operation: Operation, cause: unknown): void {
     const error = cause instanceof Error ? cause : new Error();
-    const report = new Error(`${operation} failed: ${error.name}, code ${getErrorCode(error)}`);
+    const report = new Error(
+        `${operation} failed: ${error.name}, code ${getReportableCode(error)}`,
+    );
     report.stack = [`Error: ${report.message}`, ...getStackFrames(error)].join('\n');
     reporter.recordError(report);
 }

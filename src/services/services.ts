@@ -32,10 +32,10 @@ export type HapticKind = 'impact' | 'success' | 'warning';
 
 export interface HandsFree {
     playHaptic(kind: HapticKind): void;
-    /** Interrupts a sentence that is still being spoken. */
+    /** Interrupts the current utterance. */
     speakText(text: string): void;
     stopSpeaking(): void;
-    /** Returns a function that lets the screen sleep again. */
+    /** Returns a function that releases the wake lock. */
     keepScreenAwake(): () => void;
 }
 
@@ -49,7 +49,7 @@ export interface DatePickerProps {
     onClose(): void;
 }
 
-/** What differs between a phone, development and a test. Each entry point builds one. */
+/** The dependencies that each entry point injects: production, development or test. */
 export interface Services {
     ballTransport: BallTransport;
     crashReporter: CrashReporter;

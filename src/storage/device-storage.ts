@@ -7,7 +7,7 @@ import { JsonStore } from './json-store';
 import { type Appearance, appearanceSchema } from './local-records';
 import { StoredValue } from './stored-value';
 
-/** What the phone stores outside any user's store. */
+/** Stored values that are not scoped to a user. */
 export interface DeviceStorage {
     /** The owner of the stored token, as of sign-in. */
     signedInUser: StoredValue<User | null>;

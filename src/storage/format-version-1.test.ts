@@ -5,7 +5,7 @@ import { createTestServices } from '@test/test-services';
 import { openDeviceStorage } from './device-storage';
 import { openUserStorage } from './user-storage';
 
-// The fixture is what phones hold at format version 1. When a test here fails, add a migration
+// The fixture is a snapshot of storage format version 1. When a test here fails, add a migration
 // and leave the fixture unchanged.
 
 const { device: deviceValues, 'user-user-1': userValues } = storesById;

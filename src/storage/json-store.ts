@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { KeyValueStore } from '@/services/services';
 
-/** Raise this, and migrate in the constructor, when a stored value changes shape. */
+/** Increment this, and migrate in the constructor, when the schema of a stored value changes. */
 const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
 

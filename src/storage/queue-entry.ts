@@ -38,10 +38,10 @@ const changeSchema = z.discriminatedUnion('entity', [
 export const queueEntrySchema = changeSchema.and(
     z.object({
         id: z.string(),
-        /** The position in the queue. It is a counter, because the clock can go back. */
+        /** The sort key of the queue: a counter, because the clock is not monotonic. */
         sequence: z.number(),
         attempts: z.number(),
-        /** Why the server refused the entry; null while it is pending. */
+        /** The server's rejection code; null while the entry is pending. */
         errorCode: errorCodeSchema.nullable(),
     }),
 );

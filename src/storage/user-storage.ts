@@ -37,7 +37,6 @@ import { SyncedSessions } from './synced-sessions';
 const NO_DOWNLOAD: DownloadState = { cursor: null, isComplete: false };
 const DEFAULT_GREEN: Green = { stimp: DEFAULT_STIMP, surface: 'outdoor' };
 
-/** Everything that the phone stores for one user. */
 export interface UserStorage {
     userId: string;
 
@@ -100,7 +99,7 @@ export function openUserStorage(services: StorageServices, user: User): UserStor
     };
 }
 
-/** The cursor goes first: without it, the next sign-in downloads whatever else was removed. */
+/** Resets `downloadState` first, so that an interrupted removal still leads to a full download. */
 export function removeServerCopies(storage: UserStorage): void {
     storage.downloadState.resetValue();
     storage.syncedSessions.removeAllSessions();

@@ -15,7 +15,7 @@ import { SyncWorker } from '@/sync/sync-worker';
 import { BallConnection } from './ball-connection';
 import { LiveSession } from './live-session';
 
-/** Everything that exists for the signed-in user, from sign-in to sign-out. */
+/** The user-scoped objects: created at sign-in and disposed at sign-out. */
 export interface Account extends LocalData {
     api: ApiClient;
     syncWorker: SyncWorker;

@@ -6,7 +6,7 @@ import type { StoredValue } from '@/storage/stored-value';
 import { Auth } from './auth';
 import { BallScanner } from './ball-scanner';
 
-/** The state that lasts for a whole launch, whoever is signed in. */
+/** Stores that are created once per launch and are not scoped to a user. */
 export interface AppStores {
     auth: Auth;
     appearance: StoredValue<Appearance>;

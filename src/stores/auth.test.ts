@@ -10,7 +10,7 @@ function readToken(phone: TestPhone) {
 }
 
 describe('at launch', () => {
-    it('deletes a token that outlived an uninstall', async () => {
+    it('deletes a stored token when no user is stored', async () => {
         const phone = new TestPhone();
         await phone.device.services.tokenStore.writeToken('old-token');
 
@@ -100,7 +100,7 @@ describe('signOut', () => {
 });
 
 describe('a 401', () => {
-    it('signs out and gives the reason', async () => {
+    it('signs out with the reason unauthorized', async () => {
         const { phone } = await setUpPhone({ email: 'alex@example.com' });
         await phone.revokeToken();
 
@@ -128,7 +128,7 @@ describe('a 401', () => {
 });
 
 describe('deleteAccount', () => {
-    it('clears the phone', async () => {
+    it('deletes the user store and the token', async () => {
         const { phone, user } = await setUpPhone();
         phone.saveSession();
         phone.recordSession(1);
@@ -140,7 +140,7 @@ describe('deleteAccount', () => {
         expect(await readToken(phone)).toBeNull();
     });
 
-    it('does not blame a 401 that the deletion itself caused', async () => {
+    it('leaves lastSignOut null after a 401 that the deletion caused', async () => {
         const { phone } = await setUpPhone();
         const releaseResponse = phone.network.delayNextResponse('deleteUser');
         const deletion = phone.auth.deleteAccount(phone.account);

@@ -30,7 +30,7 @@ export class Auth {
         private readonly signedInUser: StoredValue<User | null>,
     ) {}
 
-    /** Needs no connection. */
+    /** Reads local storage only, so it works offline. */
     async restoreSignIn(): Promise<void> {
         const user = this.signedInUser.getValue();
         if (user) {
@@ -57,7 +57,7 @@ export class Auth {
     /** Works offline. The queue, the active session and the ball stay for the next sign-in. */
     async signOut(account: Account): Promise<void> {
         const { email } = account.storage.user.getValue();
-        // Offline, the token stays valid on the server until it expires, but nothing holds it.
+        // If the request fails, the token stays valid until it expires. Its only copy is deleted.
         account.api.logOut().catch(() => undefined);
         this.closeAccount(account, { email, reason: 'requested' });
         removeServerCopies(account.storage);

@@ -108,7 +108,7 @@ describe('a lost ball', () => {
         expect(connection.store.getState().status).toBe('disconnected');
     });
 
-    it('is tried again after an unexpected error is reported', async () => {
+    it('is retried after an unexpected error is reported', async () => {
         const { connection, crashReporter } = await createPairedFixture(fakeBall);
         jest.spyOn(fakeBall, 'connectBall').mockRejectedValueOnce(new BallError('unexpected', 300));
 
@@ -129,7 +129,7 @@ describe('after the reconnect loop has ended', () => {
         return fixture;
     }
 
-    it('makes no attempt by itself', async () => {
+    it('makes no further attempt without an event', async () => {
         const { connection } = await createDisconnectedFixture();
 
         await jest.advanceTimersByTimeAsync(60_000);

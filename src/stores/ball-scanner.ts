@@ -35,7 +35,7 @@ interface BallScannerDependencies {
 const SCAN_DURATION_SECONDS = 15;
 const RETRY_DELAY_MS = 2000;
 
-/** Android refuses a sixth scan in 30 s. A refusal that outlasts that window has another cause. */
+/** Android rejects a sixth scan in 30 s. Refusals that continue longer are not throttling. */
 const THROTTLE_WINDOW_MS = 30_000;
 const MAX_REFUSAL_COUNT = THROTTLE_WINDOW_MS / RETRY_DELAY_MS + 1;
 

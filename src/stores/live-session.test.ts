@@ -38,7 +38,7 @@ describe('starting', () => {
         expect(listStrokeIds()).toEqual([1]);
     });
 
-    it('remembers the green', () => {
+    it('stores stimp and surface as lastGreen', () => {
         const { openStorage } = setUpSession({ stimp: 12.5, surface: 'indoor' });
 
         expect(openStorage().lastGreen.getValue()).toEqual({ stimp: 12.5, surface: 'indoor' });
@@ -188,7 +188,7 @@ describe('a failed write', () => {
         expect(liveSession.store.getState().hasWriteFailed).toBe(false);
     });
 
-    it('does not carry over to the next session', () => {
+    it('is cleared when the next session starts', () => {
         const { liveSession, storage, fakeStorage, recordStrokes } = setUpSession();
         fakeStorage.setFull(true);
         recordStrokes([1]);

@@ -104,7 +104,7 @@ export class LiveSession {
         );
     }
 
-    /** Returns false if the write failed, as it does when the phone is full. */
+    /** Returns false if `writeValue` throws, for example when storage is full. */
     private attemptWrite(writeValue: () => void): boolean {
         try {
             writeValue();

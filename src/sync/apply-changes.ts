@@ -13,7 +13,7 @@ import type { UserStorage } from '@/storage/user-storage';
 // The app shows the server's records with the queued changes applied on top. A change enters the
 // stored records only when the server accepts it, so a download can never undo a queued change.
 
-/** A session that a coach ran for a student is not the coach's own. */
+/** Excludes sessions that `userId` ran for a student. */
 function listOwnSessions(changes: readonly Change[], userId: string): SessionWithPutts[] {
     return changes.flatMap((change) =>
         change.entity === 'session' && change.payload.golferId === userId

@@ -14,7 +14,7 @@ import { uploadPendingEntries } from './upload';
 
 interface SyncStatus {
     isRunning: boolean;
-    /** Why the last run stopped early; null if it finished. */
+    /** The error code of the last run; null if it succeeded. */
     errorCode: ApiErrorCode | null;
 }
 

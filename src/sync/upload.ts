@@ -7,7 +7,7 @@ import { storeAcceptedChanges, storeCompletedRounds } from './apply-changes';
 import { selectNextBatch, sendBatch } from './batches';
 import type { SyncContext } from './sync-context';
 
-/** Returns the code of a refusal that neither a retry nor a new sign-in would change. */
+/** Returns the code of a permanent rejection, or null if `error` is retryable or a 401. */
 function getRejectionCode(error: unknown): ErrorCode | null {
     if (!(error instanceof ApiError) || error.isRetryable) return null;
     return error.code === 'no_connection' || error.code === 'unauthorized' ? null : error.code;

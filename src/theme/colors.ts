@@ -9,8 +9,9 @@ const commonColors = {
     plotLabel: '#c6ebd0',
 };
 
-// `textPrimary` is one step away from the other theme's `background`. Unistyles changes theme behind
-// React's back, so with equal values React would skip the update of a chip that swaps the two.
+// `textPrimary` differs by 1 from the other theme's `background`. Unistyles applies a theme without
+// a React render, so React compares new props with the previous theme's values. If the two colours
+// were equal, React would skip the update of a chip that switches between them.
 export const darkColors = {
     ...commonColors,
     background: '#0a0b0a',

@@ -30,7 +30,7 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Limits the system text size. Type that is already large grows less, so that it still fits. */
+/** Returns `maxFontSizeMultiplier`: lower for a large `variant`, to prevent overflow. */
 export function getMaxFontScale(variant: TextVariant): number {
     return typography[variant].fontSize >= typography.metric.fontSize ? 1.15 : 1.5;
 }

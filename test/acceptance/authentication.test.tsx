@@ -48,7 +48,7 @@ describe('Sign-in', () => {
         expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
     });
 
-    it('brings the sessions saved on another phone', async () => {
+    it('downloads the sessions saved on another phone', async () => {
         const { user } = await launchSignedOutApp('/sign-in');
         await user.uploadSession({ mode: 'startLine' });
 
@@ -70,7 +70,7 @@ describe('Sign-in', () => {
     it.each([
         { email: 'alex@example.com', password: 'wrong-password' },
         { email: 'unknown@example.com', password: 'correct-horse' },
-    ])('gives one answer for $email with $password', async (credentials) => {
+    ])('shows the same error for $email with $password', async (credentials) => {
         await launchSignedOutApp('/sign-in');
 
         await submitSignIn(credentials);
@@ -113,7 +113,7 @@ describe('Sign-up', () => {
         expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
     });
 
-    it('says when the e-mail is taken', async () => {
+    it('shows an error when the e-mail is taken', async () => {
         await launchSignedOutApp('/');
 
         await submitSignUp('alex@example.com');

@@ -34,7 +34,7 @@ describe("Android's back button", () => {
         expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
     });
 
-    it('asks before it drops typed text', async () => {
+    it('requires confirmation to discard typed text', async () => {
         await launchPairedApp('/settings/name');
         await enterText('Name', 'Alexandra');
 

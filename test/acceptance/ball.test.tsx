@@ -34,7 +34,7 @@ describe('Pair Ball', () => {
         ['Turn on Bluetooth', (fakeBall) => fakeBall.setBluetoothState('off')],
         ['Bluetooth is not available', (fakeBall) => fakeBall.setBluetoothState('unsupported')],
         ['Turn on Location', (fakeBall) => fakeBall.setLocationEnabled(false)],
-    ])('says "%s" when that prevents the scan', async (expectedTitle, configureBall) => {
+    ])('shows "%s" when that prevents the scan', async (expectedTitle, configureBall) => {
         await launchPairBall(configureBall);
 
         expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
@@ -48,10 +48,17 @@ describe('Pair Ball', () => {
         expect(screen.getByLabelText(/^Ball 4F2A/)).toBeOnTheScreen();
     });
 
-    it('offers Retry after 15 s without a ball', async () => {
+    it('reports no ball after a 15 s scan without a result', async () => {
+        await launchPairBall((ball) => ball.setInRange(false));
+
+        await advanceTime(15_000);
+
+        expect(screen.getByText('No ball found')).toBeOnTheScreen();
+    });
+
+    it('scans again on Retry', async () => {
         const { fakeBall } = await launchPairBall((ball) => ball.setInRange(false));
         await advanceTime(15_000);
-        screen.getByText('No ball found');
         fakeBall.setInRange(true);
 
         await pressButton('Retry');
@@ -59,11 +66,19 @@ describe('Pair Ball', () => {
         expect(screen.getByLabelText(/^Ball 4F2A/)).toBeOnTheScreen();
     });
 
+    it('reports a failed connection', async () => {
+        await launchPairBall((ball) => ball.setConnectable(false));
+
+        await pressButton(/^Ball 4F2A/);
+        await advanceTime(30_000);
+
+        expect(screen.getByText('Could not connect')).toBeOnTheScreen();
+    });
+
     it('pairs on a second tap after a failed connection', async () => {
         const { fakeBall } = await launchPairBall((ball) => ball.setConnectable(false));
         await pressButton(/^Ball 4F2A/);
         await advanceTime(30_000);
-        screen.getByText('Could not connect');
         fakeBall.setConnectable(true);
 
         await pressButton(/^Ball 4F2A/);

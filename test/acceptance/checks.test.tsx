@@ -90,7 +90,7 @@ it('acceptance check 6: ten putts at +0.3° score 100 with the advice "Keep it u
     expect(screen.getByText('Keep it up')).toBeOnTheScreen();
 });
 
-it('acceptance check 7: a swiped mishit leaves the averages of free practice', async () => {
+it('acceptance check 7: a swiped mishit is excluded from the averages of free practice', async () => {
     const { fakeBall } = await launchLiveSession();
     await rollPutts(fakeBall, [{ speedMs: 1.5 }, { speedMs: 3, startLineDeg: 4 }]);
 
@@ -100,7 +100,7 @@ it('acceptance check 7: a swiped mishit leaves the averages of free practice', a
     expect(screen.getByLabelText('Average, 2.05 m, 1.50 m/s, 0.0°')).toBeOnTheScreen();
 });
 
-it('acceptance check 7: a swiped mishit leaves the score of a drill', async () => {
+it('acceptance check 7: a swiped mishit is excluded from the score of a drill', async () => {
     const { fakeBall } = await launchLiveSession({ mode: 'startLine' });
     await rollPutts(fakeBall, [
         { startLineDeg: 0.3 },
@@ -191,7 +191,7 @@ describe('a deleted session', () => {
         phone.saveSession(3);
         phone.saveSession(10, { mode: 'startLine' });
         await launchApp(phone, '/progress');
-        screen.getByLabelText(/^Start-line error by week/);
+        expect(screen.getByLabelText(/^Start-line error by week/)).toBeOnTheScreen();
         await openTab('History');
         await pressButton(/^Start line/);
         await pressButton('Delete');

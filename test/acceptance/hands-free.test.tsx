@@ -16,7 +16,7 @@ beforeEach(installFakeClock);
 const toggleVoice = () => pressControl('switch', 'Voice feedback');
 
 describe('voice feedback', () => {
-    it('leads through a whole distance drill', async () => {
+    it('speaks the result of every putt of a distance drill', async () => {
         const { fakeBall, services } = await launchLiveSession({
             mode: 'distance',
             targetDistanceM: 3,
@@ -44,7 +44,7 @@ describe('voice feedback', () => {
         ]);
     });
 
-    it('says when the ball disconnects and reconnects', async () => {
+    it('announces that the ball disconnects and reconnects', async () => {
         const { fakeBall, services } = await launchLiveSession();
         await toggleVoice();
 
@@ -57,7 +57,7 @@ describe('voice feedback', () => {
         ]);
     });
 
-    it('says when the ball disconnects while the session records behind Home', async () => {
+    it('announces that the ball disconnects while the session records behind Home', async () => {
         const { fakeBall, services } = await launchLiveSession();
         await toggleVoice();
         await pressButton('Leave and keep recording');
@@ -67,14 +67,22 @@ describe('voice feedback', () => {
         expect(services.handsFree.speakText).toHaveBeenCalledWith('Ball disconnected');
     });
 
-    it('stops at once when it is turned off', async () => {
+    it('stops the current utterance when it is turned off', async () => {
+        const { services } = await launchLiveSession();
+        await toggleVoice();
+
+        await toggleVoice();
+
+        expect(services.handsFree.stopSpeaking).toHaveBeenCalledTimes(1);
+    });
+
+    it('speaks no putt after it is turned off', async () => {
         const { fakeBall, services } = await launchLiveSession();
         await toggleVoice();
 
         await toggleVoice();
         await rollPutts(fakeBall, [{}]);
 
-        expect(services.handsFree.stopSpeaking).toHaveBeenCalledTimes(1);
         expect(services.handsFree.speakText).not.toHaveBeenCalled();
     });
 
@@ -116,7 +124,7 @@ describe('the display', () => {
             .length;
     }
 
-    it('stays on while Live Putting is in front', async () => {
+    it('stays on while Live Putting is focused', async () => {
         const { services } = await launchLiveSession();
 
         expect(countWakeLocks(services.handsFree.keepScreenAwake)).toBe(1);

@@ -126,19 +126,26 @@ describe('Session Detail', () => {
         expect(screen.getAllByTestId('putt-row')).toHaveLength(10);
     });
 
-    it('deletes offline, and on the server after reconnecting', async () => {
-        const { user, network } = await openSessionOffline();
+    it('removes a session deleted offline from History', async () => {
+        await openSessionOffline();
 
         await pressButton('Delete');
         await pressButton('Delete session');
-        const offlineCardCount = screen.getAllByTestId('session-card').length;
+
+        expect(screen.getAllByTestId('session-card')).toHaveLength(2);
+    });
+
+    it('sends an offline deletion to the server after reconnecting', async () => {
+        const { user, network } = await openSessionOffline();
+        await pressButton('Delete');
+        await pressButton('Delete session');
+
         await performAction(() => network.goOnline());
 
-        expect(offlineCardCount).toBe(2);
         expect(await user.listSessionIds()).toHaveLength(2);
     });
 
-    it('says when the phone is too full to store a deletion', async () => {
+    it('shows an error when the deletion cannot be stored', async () => {
         const { fakeStorage } = await openSessionOffline();
         fakeStorage.setFull(true);
 
@@ -158,7 +165,7 @@ describe('Session Detail', () => {
         expect(parse(csv, { header: true }).data).toHaveLength(10);
     });
 
-    it('says when the export could not be shared', async () => {
+    it('shows an error when the export could not be shared', async () => {
         const { services } = await openSessionOffline();
         services.sharing.shareCsvFile.mockRejectedValue(new Error('no space left on device'));
 
@@ -167,20 +174,30 @@ describe('Session Detail', () => {
         expect(screen.getByRole('alert')).toHaveTextContent(/could not be shared/);
     });
 
-    it('shows corrupt putts once a sync has restored them', async () => {
+    async function openSessionWithCorruptPutts() {
         const { user, phone } = await setUpPhone();
         const sessionId = await user.uploadSession();
         await launchApp(phone, '/history');
         phone.openUserStore(user).set(`putts:${sessionId}`, '{');
         await pressButton(/^Free practice/);
-        screen.getByText(/^These putts could not be read/);
+        return phone.device;
+    }
 
-        await performAction(() => phone.device.deviceEvents.foreground.emitEvent());
+    it('reports corrupt putts', async () => {
+        await openSessionWithCorruptPutts();
+
+        expect(screen.getByText(/^These putts could not be read/)).toBeOnTheScreen();
+    });
+
+    it('shows the putts after a sync has replaced the corrupt value', async () => {
+        const { deviceEvents } = await openSessionWithCorruptPutts();
+
+        await performAction(() => deviceEvents.foreground.emitEvent());
 
         expect(screen.getAllByTestId('putt-row')).toHaveLength(10);
     });
 
-    it('says when another phone has deleted the open session', async () => {
+    it('shows a message when another phone has deleted the open session', async () => {
         const { user, phone } = await setUpPhone();
         const sessionId = await user.uploadSession();
         await launchApp(phone, `/sessions/${sessionId}`);

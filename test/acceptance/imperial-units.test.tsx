@@ -17,7 +17,7 @@ beforeEach(installFakeClock);
 const METRIC_UNIT_PATTERN = /(?<!['’])\b(m|cm|mm|(centi)?metres?)\b/;
 const DISTANCE_DRILL = { mode: 'distance', targetDistanceM: 3.048, stimp: 10 } as const;
 
-/** Includes screen-reader labels, the text of charts, and the screens behind the front one. */
+/** Includes accessibility labels, chart text and unfocused screens. */
 function listRenderedTexts(): string[] {
     return screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string')
         .flatMap(({ children, props }) => [
@@ -31,7 +31,7 @@ function listRenderedTexts(): string[] {
         .filter((text) => typeof text === 'string');
 }
 
-/** A coach who also has a coach, so that every screen has data, with every line of advice. */
+/** The user is both a coach and a student, so that every screen has data and every advice code. */
 async function setUpImperialPhone() {
     const { user, phone, fakeApi } = await setUpPairedPhone({ role: 'coach', units: 'imperial' });
     const student = await createTestUser(fakeApi, { displayName: 'Jo Park' });

@@ -52,7 +52,7 @@ describe('the latest putt', () => {
         expect(screen.queryByTestId('putt-row')).not.toBeOnTheScreen();
     });
 
-    it('brings a warning when its battery level is low', async () => {
+    it('shows a warning when its battery level is low', async () => {
         const { fakeBall } = await launchLiveSession();
         fakeBall.setBattery(14);
 
@@ -63,11 +63,19 @@ describe('the latest putt', () => {
 });
 
 describe('a mishit', () => {
+    it('is excluded from the putt count', async () => {
+        const { fakeBall } = await launchLiveSession();
+        await rollPutts(fakeBall, [{}]);
+
+        await swipePutt(1);
+
+        expect(screen.getByText('0 putts')).toBeOnTheScreen();
+    });
+
     it('is restored by a second swipe', async () => {
         const { fakeBall } = await launchLiveSession();
         await rollPutts(fakeBall, [{}]);
         await swipePutt(1);
-        screen.getByText('0 putts');
 
         await swipePutt(1);
 
@@ -103,7 +111,7 @@ describe('a mishit', () => {
         expect(screen.getByLabelText(/^Putt 1,.*Mishit$/)).toBeOnTheScreen();
     });
 
-    it('says why a speed out of range cannot be restored', async () => {
+    it('explains why a speed out of range cannot be restored', async () => {
         const { fakeBall } = await launchLiveSession();
         await rollPutts(fakeBall, [{ speedMs: 6.5 }]);
 
@@ -131,12 +139,17 @@ describe('a complete drill', () => {
         return fixture;
     }
 
-    it('says so and ignores further strokes', async () => {
+    it('shows a completion notice', async () => {
+        await completeDrill();
+
+        expect(screen.getByText('Drill complete')).toBeOnTheScreen();
+    });
+
+    it('ignores further strokes', async () => {
         const { fakeBall } = await completeDrill();
 
         await rollPutts(fakeBall, [{}]);
 
-        expect(screen.getByText('Drill complete')).toBeOnTheScreen();
         expect(screen.getAllByTestId('putt-row')).toHaveLength(10);
     });
 
@@ -149,7 +162,7 @@ describe('a complete drill', () => {
         expect(screen.getByText('Total 97')).toBeOnTheScreen();
     });
 
-    it('says why a replaced mishit cannot be restored', async () => {
+    it('explains why a replaced mishit cannot be restored', async () => {
         const { fakeBall } = await completeDrill();
         await swipePutt(10);
         await rollPutts(fakeBall, [{}]);

@@ -32,7 +32,7 @@ describe('an invite code', () => {
         await pressButton('Link to coach');
     }
 
-    it('is asked for beside what the coach will see', async () => {
+    it('is requested with a disclosure of what the coach can read', async () => {
         await launchWithInvite();
 
         expect(screen.getByText(/^Your coach will see all your sessions/)).toBeOnTheScreen();
@@ -134,7 +134,7 @@ describe('a plan item', () => {
         expect(screen.getByText('From your plan · 0 of 2 rounds')).toBeOnTheScreen();
     });
 
-    it('says since when it is overdue', async () => {
+    it('shows its due date when it is overdue', async () => {
         const { user, coach, phone } = await setUpStudentPhone();
         const item = {
             mode: 'startLine',

@@ -156,7 +156,7 @@ describe('Save and send', () => {
         },
     );
 
-    it('says when the student has unlinked meanwhile', async () => {
+    it('shows a message when the student has unlinked meanwhile', async () => {
         const { student } = await writeDraft();
         const [link] = await student.api.listCoachLinks();
         await student.api.deleteCoachLink(link?.id ?? '');
@@ -179,7 +179,7 @@ describe('Save and send', () => {
 });
 
 describe('Close', () => {
-    it('leaves an untouched draft without a question', async () => {
+    it('closes an unchanged draft without a confirmation', async () => {
         await openPlanEditor();
 
         await pressButton('Close');
@@ -205,7 +205,7 @@ describe('Close', () => {
         expect(screen.getByRole('heading', { name: 'Kim Lee' })).toBeOnTheScreen();
     });
 
-    it('still asks after a failed save', async () => {
+    it('requires confirmation after a failed save', async () => {
         const { network } = await writeDraft();
         network.goOffline();
         await pressButton('Save and send');

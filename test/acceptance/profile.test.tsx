@@ -127,7 +127,7 @@ describe('Change password', () => {
         expect(screen.getByText('Password changed')).toBeOnTheScreen();
     });
 
-    it('says when the current password is wrong', async () => {
+    it('shows an error when the current password is wrong', async () => {
         await launchPairedApp('/settings/password');
 
         await submitPasswordChange('wrong-password');
@@ -135,7 +135,7 @@ describe('Change password', () => {
         expect(screen.getByRole('alert')).toHaveTextContent('That is not your current password.');
     });
 
-    it('says when there is no connection', async () => {
+    it('shows an error when there is no connection', async () => {
         const { network } = await launchPairedApp('/settings/password');
         network.goOffline();
 
@@ -189,7 +189,7 @@ describe('Delete account', () => {
         await expect(user.api.getUser()).rejects.toMatchObject({ code: 'unauthorized' });
     });
 
-    it('says when there is no connection', async () => {
+    it('shows an error when there is no connection', async () => {
         const { network } = await launchPairedApp('/profile');
         network.goOffline();
 

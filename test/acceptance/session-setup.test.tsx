@@ -104,7 +104,7 @@ describe('Session Setup', () => {
         expect(screen.getByText('Target ±0.5°')).toBeOnTheScreen();
     });
 
-    it('says when the phone is too full to start', async () => {
+    it('shows an error when storage is full', async () => {
         const { fakeStorage } = await launchPairedApp('/practice/setup');
         fakeStorage.setFull(true);
 
@@ -198,7 +198,7 @@ describe('Measure this green', () => {
         expect(screen.getByRole('button', { name: 'Use stimp 10' })).toBeOnTheScreen();
     });
 
-    it('starts over on "Measure again"', async () => {
+    it('resets the form on "Measure again"', async () => {
         await rollThreePutts();
         await submitDistances(['1', '3', '9']);
 
@@ -207,7 +207,7 @@ describe('Measure this green', () => {
         expect(screen.getByText('Roll putt 1 now')).toBeOnTheScreen();
     });
 
-    it('asks before Back drops typed distances', async () => {
+    it('requires confirmation before Back discards typed distances', async () => {
         await rollThreePutts();
         await submitDistances(['20.5', '3.05', '4.01']);
 

@@ -57,7 +57,13 @@ describe('the report', () => {
         expect(screen.getByText('Work on distance control')).toBeOnTheScreen();
     });
 
-    it('compares a drill with the last one of its kind', async () => {
+    it('explains the missing score of a drill that ended early', async () => {
+        await openSummary(repeatValue(4, {}), { mode: 'startLine' });
+
+        expect(screen.getByText('Ended early, so no score')).toBeOnTheScreen();
+    });
+
+    it('compares a drill with the previous one of the same mode', async () => {
         const { user, phone } = await setUpPhone();
         await user.uploadSession({ mode: 'startLine', score: 70 });
         phone.recordSession(10, { mode: 'startLine' });
@@ -82,7 +88,6 @@ describe('Save', () => {
 
     it('stores no score for a drill that ended early', async () => {
         const { user } = await openSummary(repeatValue(4, {}), { mode: 'startLine' });
-        screen.getByText('Ended early, so no score');
 
         await pressButton('Save');
 
@@ -109,11 +114,19 @@ describe('Save', () => {
         expect(await user.listSessionIds()).toHaveLength(1);
     });
 
-    it('can be repeated after the phone was full', async () => {
+    it('shows an error when storage is full', async () => {
+        const { fakeStorage } = await openSummary([{}]);
+        fakeStorage.setFull(true);
+
+        await pressButton('Save');
+
+        expect(screen.getByText('Could not save')).toBeOnTheScreen();
+    });
+
+    it('can be retried after a failed write', async () => {
         const { user, fakeStorage } = await openSummary([{}]);
         fakeStorage.setFull(true);
         await pressButton('Save');
-        screen.getByText('Could not save');
         await pressButton('Close');
         fakeStorage.setFull(false);
 

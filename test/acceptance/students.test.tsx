@@ -38,7 +38,7 @@ async function launchCoachTab() {
 }
 
 describe('Create invite code', () => {
-    const getShownCode = (): string => screen.getByTestId('invite-code').props.children;
+    const getDisplayedCode = (): string => screen.getByTestId('invite-code').props.children;
 
     it('shows when the code expires', async () => {
         await launchCoachTab();
@@ -51,18 +51,18 @@ describe('Create invite code', () => {
     it.each([
         ['Copy', 'copyText'],
         ['Share', 'shareText'],
-    ] as const)('passes the code on with %s', async (buttonName, methodName) => {
+    ] as const)('passes the code to the sharing service on %s', async (buttonName, methodName) => {
         const { services } = await launchCoachTab();
         await pressButton('Create invite code');
 
         await pressButton(buttonName);
 
         expect(services.sharing[methodName]).toHaveBeenCalledWith(
-            expect.stringContaining(getShownCode()),
+            expect.stringContaining(getDisplayedCode()),
         );
     });
 
-    it('says when there is no connection', async () => {
+    it('shows an error when there is no connection', async () => {
         const { network } = await launchCoachTab();
         network.goOffline();
 
@@ -218,7 +218,7 @@ describe('a coach-run session', () => {
         expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
     });
 
-    it("claims no personal best while the student's history cannot be fetched", async () => {
+    it("shows no personal best while the student's history cannot be fetched", async () => {
         const { student, phone } = await setUpCoachPhone();
         phone.network.goOffline();
         phone.recordSession(10, { mode: 'startLine', golferId: student.id, studentName: 'Jo' });

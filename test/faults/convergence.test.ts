@@ -10,7 +10,7 @@ const SEED = 6;
 const RUN_COUNT = 50;
 const PUTT_COUNT = 2;
 
-/** What the user did, on either phone. */
+/** The model of the saves and deletions on both phones. */
 interface ExpectedState {
     savedIds: Set<string>;
     deletedIds: Map<TestPhone, Set<string>>;

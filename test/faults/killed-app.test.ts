@@ -8,8 +8,8 @@ jest.useFakeTimers();
 interface KillScenario<Fixture> {
     setUpFixture(): Promise<Fixture>;
     runOperation(fixture: Fixture): unknown;
-    /** Runs after an offline restart. `shownPuttCount` is what was on screen at the kill. */
-    checkInvariants(fixture: Fixture, shownPuttCount: number): unknown;
+    /** Runs after an offline restart. `displayedPuttCount` is the count at the time of the kill. */
+    checkInvariants(fixture: Fixture, displayedPuttCount: number): unknown;
 }
 
 /** Kills the app after 0, 1, 2, ... writes of the operation, up to and including its last. */
@@ -20,9 +20,9 @@ async function checkEveryKillPoint<Fixture extends { phone: TestPhone }>(
     const fixture = await scenario.setUpFixture();
     const { phone } = fixture;
     const { activePutts } = phone.account.storage;
-    let shownPuttCountAtKill: number | undefined;
+    let displayedPuttCountAtKill: number | undefined;
     phone.device.fakeStorage.stopWritesAfter(writeCount, () => {
-        shownPuttCountAtKill = activePutts.getItems().length;
+        displayedPuttCountAtKill = activePutts.getItems().length;
         phone.network.goOffline();
     });
 
@@ -30,9 +30,13 @@ async function checkEveryKillPoint<Fixture extends { phone: TestPhone }>(
     await flushPromises();
     phone.network.goOffline();
     await phone.restartApp();
-    await scenario.checkInvariants(fixture, shownPuttCountAtKill ?? activePutts.getItems().length);
+    await scenario.checkInvariants(
+        fixture,
+        displayedPuttCountAtKill ?? activePutts.getItems().length,
+    );
 
-    if (shownPuttCountAtKill !== undefined) return checkEveryKillPoint(scenario, writeCount + 1);
+    if (displayedPuttCountAtKill !== undefined)
+        return checkEveryKillPoint(scenario, writeCount + 1);
     expect(writeCount).toBeGreaterThan(0);
 }
 
@@ -60,8 +64,10 @@ describe('killed after any storage write', () => {
                 phone.account.liveSession.recordStroke(createStroke({ strokeId: 4 }));
                 phone.account.liveSession.recordStroke(createStroke({ strokeId: 5 }));
             },
-            checkInvariants({ phone }, shownPuttCount) {
-                expect(phone.account.storage.activePutts.getItems()).toHaveLength(shownPuttCount);
+            checkInvariants({ phone }, displayedPuttCount) {
+                expect(phone.account.storage.activePutts.getItems()).toHaveLength(
+                    displayedPuttCount,
+                );
             },
         }));
 

@@ -13,7 +13,6 @@ interface RowCardProps extends Omit<TouchableProps, 'style' | 'children'> {
     trailing?: ReactNode;
 }
 
-/** A card that opens something: a badge, a few lines of text and a trailing value. */
 export function RowCard({
     leading,
     trailing,

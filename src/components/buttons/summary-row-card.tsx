@@ -16,7 +16,6 @@ interface SummaryRowCardProps {
     onPress(): void;
 }
 
-/** A `RowCard` with a caption above its title and a detail below. */
 export function SummaryRowCard({
     caption,
     captionColor = 'textSecondary',

@@ -13,10 +13,10 @@ import { TrendSeries } from './trend-series';
 interface TrendChartProps {
     points: TrendPoint[];
     unit: string;
-    /** What a screen reader says in place of the drawing. */
+    /** The accessibility label of the chart. */
     summary: string;
     highlightedIndex: number;
-    /** Called with null when the touch turns out to be a scroll. */
+    /** Called with null when a scroll view takes over the touch. */
     onSelectWeek(weekStart: LocalDate | null): void;
 }
 

@@ -1,9 +1,9 @@
-import { EmptyState } from '@/components/feedback/empty-state';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import { t } from '@/locale';
 
 export function NoPlans({ message }: { message: string }) {
     return (
-        <EmptyState
+        <StatusPanel
             icon="clipboardList"
             isPositive
             title={t('plans.emptyTitle')}

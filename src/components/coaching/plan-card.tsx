@@ -17,7 +17,7 @@ interface PlanCardProps {
     renderItem(item: PlanItem): ReactNode;
 }
 
-/** `children` follow the items. */
+/** `children` are rendered after the items. */
 export function PlanCard({ plan, renderItem, children }: PropsWithChildren<PlanCardProps>) {
     const total = plan.items.length;
     const doneCount = plan.items.filter((item) => item.done).length;

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { countDaysBetween, type LocalDate, type PlanItem } from '@/domain';
 import { formatDueDate, formatRounds } from '@/helpers/format-plans';
-import { formatExercise } from '@/helpers/format-sessions';
+import { formatModeAndTarget } from '@/helpers/format-sessions';
 import { capitalizeText, joinDetails } from '@/helpers/format-text';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { useToday } from '@/hooks/use-today';
-import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 import type { ColorName } from '@/theme/colors';
 
@@ -37,7 +37,7 @@ export function PlanItemRow({
         <Row gap={0} style={styles.row}>
             {mark}
             <Fill style={styles.text}>
-                <Text variant="rowTitle">{formatExercise(item, units)}</Text>
+                <Text variant="rowTitle">{formatModeAndTarget(item, units)}</Text>
                 <Text variant="caption" color="textSecondary">
                     {details}
                 </Text>

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '../overlays/confirm-sheet';
 
 interface UnlinkSheetProps {
     linkId: string;
-    /** The person at the other end of the link. */
+    /** The display name of the link's other user. */
     name: string;
     message: string;
     onClose(): void;

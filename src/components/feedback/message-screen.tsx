@@ -1,17 +1,16 @@
-import { EmptyState, type EmptyStateProps } from './empty-state';
+import { StatusPanel, type StatusPanelProps } from './status-panel';
 import { Button } from '../buttons/button';
 import { StackScreen } from '../layout/stack-screen';
 
-interface MessageScreenProps extends EmptyStateProps {
+interface MessageScreenProps extends StatusPanelProps {
     actionTitle: string;
     onAction(): void;
 }
 
-/** A whole screen that says one thing and offers one way on. */
-export function MessageScreen({ actionTitle, onAction, ...emptyState }: MessageScreenProps) {
+export function MessageScreen({ actionTitle, onAction, ...panelProps }: MessageScreenProps) {
     return (
         <StackScreen footer={<Button title={actionTitle} onPress={onAction} />}>
-            <EmptyState {...emptyState} />
+            <StatusPanel {...panelProps} />
         </StackScreen>
     );
 }

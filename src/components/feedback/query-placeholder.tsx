@@ -3,16 +3,16 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { formatError } from '@/helpers/error-message';
 import { t } from '@/locale';
 
-import { EmptyState } from './empty-state';
 import { ListSkeleton } from './list-skeleton';
+import { StatusPanel } from './status-panel';
 import { Button } from '../buttons/button';
 import { ScrollBody } from '../layout/scroll-body';
 
-/** Stands in for a query without data: a skeleton while it loads, then its error and Retry. */
+/** Renders the loading or error state of a `query` that has no data. */
 export function InlineQueryPlaceholder({ query }: { query: UseQueryResult }) {
     if (!query.error) return <ListSkeleton />;
     return (
-        <EmptyState icon="cloudOff" title={t('requestFailed')} message={formatError(query.error)}>
+        <StatusPanel icon="cloudOff" title={t('requestFailed')} message={formatError(query.error)}>
             <Button
                 title={t('actions.retry')}
                 icon="refreshCw"
@@ -20,11 +20,10 @@ export function InlineQueryPlaceholder({ query }: { query: UseQueryResult }) {
                 isCompact
                 onPress={() => void query.refetch()}
             />
-        </EmptyState>
+        </StatusPanel>
     );
 }
 
-/** Takes the place of a screen's whole body. */
 export function QueryPlaceholder({ query }: { query: UseQueryResult }) {
     return (
         <ScrollBody>

@@ -3,7 +3,7 @@ import { t } from '@/locale';
 
 import { SyncFailedBanner, SyncPendingBanner } from './sync-banners';
 
-/** Pending changes show only once a sync has failed, so that a normal upload moves nothing. */
+/** Pending entries are shown only after a failed run, so a normal upload causes no layout shift. */
 export function SyncNotice() {
     const { pendingEntries, failedEntries } = useSyncQueue();
     const syncErrorCode = useSyncErrorCode();

@@ -15,7 +15,7 @@ export const EMAIL_INPUT = {
     autoCorrect: false,
 } satisfies TextInputProps;
 
-/** Makes the return key move on without closing the keyboard. */
+/** The return key calls `focusNextField` without dismissing the keyboard. */
 export function createNextKeyProps(focusNextField: () => void): TextInputProps {
     return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
 }

@@ -27,7 +27,6 @@ interface StepperFieldProps<Values extends FieldValues, Output> extends TextBind
     unit?: string;
 }
 
-/** A number that can be typed, or stepped with two buttons. */
 export function StepperField<Values extends FieldValues, Output>({
     control,
     name,
@@ -40,7 +39,7 @@ export function StepperField<Values extends FieldValues, Output>({
     const { ref, value, onChange, onBlur } = field;
     const isSmallScreen = useIsSmallScreen();
     const textWidth = Math.min(INPUT_WIDTH, value.length * CHARACTER_WIDTH);
-    const number = parseDecimal(value) ?? range.min;
+    const currentValue = parseDecimal(value) ?? range.min;
 
     return (
         <View style={styles.container}>
@@ -55,7 +54,7 @@ export function StepperField<Values extends FieldValues, Output>({
                     icon="minus"
                     variant="secondary"
                     label={t('actions.decrease', { label })}
-                    onPress={() => onChange(String(stepNumber(number, -1, range)))}
+                    onPress={() => onChange(String(stepNumber(currentValue, -1, range)))}
                 />
                 <View style={styles.value(isSmallScreen)}>
                     <TextEntry
@@ -80,7 +79,7 @@ export function StepperField<Values extends FieldValues, Output>({
                     icon="plus"
                     variant="secondary"
                     label={t('actions.increase', { label })}
-                    onPress={() => onChange(String(stepNumber(number, 1, range)))}
+                    onPress={() => onChange(String(stepNumber(currentValue, 1, range)))}
                 />
             </Row>
             <FieldError message={fieldState.error?.message} />
@@ -96,7 +95,7 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         justifyContent: 'center',
     }),
-    // The input is wider than its text, for the touch target. The margins take that width back.
+    // `INPUT_WIDTH` is the touch target. Negative margins reduce the layout width to `textWidth`.
     input: (textWidth: number) => ({
         width: INPUT_WIDTH,
         height: theme.sizes.touchTarget,

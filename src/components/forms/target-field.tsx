@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 
 import { TARGET_RANGES } from '@/domain';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { StepperField } from './stepper-field';

@@ -23,7 +23,7 @@ export function CustomDateRange({ initialRange, onApply }: CustomDateRangeProps)
     const [range, setRange] = useState(initialRange);
     const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
 
-    function applyInOrder(): void {
+    function applySortedRange(): void {
         const [startDate, endDate] = [range.startDate, range.endDate].sort();
         onApply({ startDate, endDate });
     }
@@ -53,7 +53,7 @@ export function CustomDateRange({ initialRange, onApply }: CustomDateRangeProps)
                     onClose={() => setEditedBound(null)}
                 />
             )}
-            <Button title={t('history.applyDates')} onPress={applyInOrder} />
+            <Button title={t('history.applyDates')} onPress={applySortedRange} />
         </>
     );
 }

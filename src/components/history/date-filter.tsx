@@ -14,7 +14,6 @@ import type { FilterControlProps } from '../sessions/session-options';
 const PRESET_DAY_COUNTS = [7, 30, 90];
 const DEFAULT_CUSTOM_DAY_COUNT = 14;
 
-/** The end of a preset is open. */
 function listPresets(today: LocalDate): { label: string; startDate?: LocalDate }[] {
     return [
         { label: t('history.allTime') },

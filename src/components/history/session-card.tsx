@@ -1,7 +1,7 @@
 import type { Session, Units } from '@/domain';
 import { formatDateAndTime } from '@/helpers/format-dates';
 import { formatAngle, formatPercent } from '@/helpers/format-measurements';
-import { formatExercise } from '@/helpers/format-sessions';
+import { formatModeAndTarget } from '@/helpers/format-sessions';
 import { joinDetails, joinPhrases } from '@/helpers/format-text';
 import { useSessionQueueEntry } from '@/hooks/use-sync';
 import { t } from '@/locale';
@@ -39,7 +39,7 @@ function getStatusLine(
     return { text: joinDetails(puttCount, describeResult(session)), color: 'textSecondary' };
 }
 
-function Score({ score, isBest }: { score: number; isBest: boolean }) {
+function SessionScore({ score, isBest }: { score: number; isBest: boolean }) {
     return (
         <Row gap={5}>
             {isBest && <Icon name="trophy" color="accentText" size={17} />}
@@ -60,7 +60,7 @@ interface SessionCardProps {
 export function SessionCard({ session, units, isBest, onOpen }: SessionCardProps) {
     const { id, mode, score, startedAt } = session;
     const status = getStatusLine(session, useSessionQueueEntry(id));
-    const title = formatExercise(session, units);
+    const title = formatModeAndTarget(session, units);
     const startTime = formatDateAndTime(startedAt);
     const scoreLabel = score !== null && t('summary.scoreLabel', { score });
     return (
@@ -74,7 +74,7 @@ export function SessionCard({ session, units, isBest, onOpen }: SessionCardProps
             )}
             testID="session-card"
             leading={<IconBadge icon={MODE_ICONS[mode]} />}
-            trailing={score !== null && <Score score={score} isBest={isBest} />}
+            trailing={score !== null && <SessionScore score={score} isBest={isBest} />}
             onPress={() => onOpen(id)}
         >
             <Text variant="label" color="textSecondary">

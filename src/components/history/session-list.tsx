@@ -12,13 +12,13 @@ import {
 } from '@/domain';
 import { formatWeek } from '@/helpers/format-dates';
 import { joinDetails } from '@/helpers/format-text';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { useToday } from '@/hooks/use-today';
-import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
 import { SessionCard } from './session-card';
 import { Button } from '../buttons/button';
-import { EmptyState } from '../feedback/empty-state';
+import { StatusPanel } from '../feedback/status-panel';
 import { CardList } from '../layout/card-list';
 import { SectionHeader } from '../layout/section-header';
 
@@ -38,7 +38,7 @@ function WeekHeader({ week, today }: { week: SessionWeek; today: LocalDate }) {
 
 function NoMatch({ onClearFilter }: { onClearFilter(): void }) {
     return (
-        <EmptyState
+        <StatusPanel
             icon="search"
             title={t('history.noMatchTitle')}
             message={t('history.noMatchMessage')}
@@ -49,7 +49,7 @@ function NoMatch({ onClearFilter }: { onClearFilter(): void }) {
                 isCompact
                 onPress={onClearFilter}
             />
-        </EmptyState>
+        </StatusPanel>
     );
 }
 

@@ -4,7 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-/** The green top of a screen. The status bar over it is dark in both themes. */
+/** The `accent` background is light in both themes, so the status bar style is always dark. */
 export function AccentHeader({ children }: PropsWithChildren) {
     const isFocused = useIsFocused();
     return (

@@ -21,7 +21,7 @@ function WriteFailureSheet({ onClose }: { onClose(): void }) {
     );
 }
 
-/** Sheets render at their host, so it comes last, inside every context that they use. */
+/** Sheets render in a portal at `SheetHost`, so it must be inside every context that they use. */
 export function AccountProviders({ account, children }: PropsWithChildren<{ account: Account }>) {
     const { isOpen, openSheet, closeSheet } = useSheet();
     return (

@@ -19,7 +19,6 @@ interface CardListProps<Item> extends Pick<
     onRefresh(): Promise<unknown>;
 }
 
-/** A page-wide list with pull to refresh. */
 export function CardList<Item>({ data, emptyState, onRefresh, ...listProps }: CardListProps<Item>) {
     const { colors } = useUnistyles().theme;
     const [isRefreshing, setIsRefreshing] = useState(false);

@@ -11,12 +11,11 @@ interface EditorScreenProps<Values extends FieldValues, Output> {
     control: Control<Values, unknown, Output>;
     title: string;
     submitTitle: string;
-    /** The screen that shows the saved result. */
+    /** The route to open after a successful submit. */
     exitHref: string;
     onSubmit(): void;
 }
 
-/** A form screen that closes after a successful submit, and asks before it drops changes. */
 export function EditorScreen<Values extends FieldValues, Output>({
     control,
     title,

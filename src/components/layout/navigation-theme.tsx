@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
-/** Gives the status bar, and the background seen between screens, the theme's colours. */
+/** Applies the theme to the status bar and to the background of screen transitions. */
 export function NavigationTheme({ children }: PropsWithChildren) {
     const { scheme, colors } = useUnistyles().theme;
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

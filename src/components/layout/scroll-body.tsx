@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { spacing } from '@/theme/themes';
 
-/** Keeps a focused field and its error above the footer, which rides on the keyboard. */
+/** Points between the keyboard and a focused field: space for its error and the sticky footer. */
 const FOOTER_CLEARANCE = 150;
 const FULL_HEIGHT = { flexGrow: 1 };
 

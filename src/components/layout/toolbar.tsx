@@ -6,7 +6,7 @@ import { spacing } from '@/theme/themes';
 
 import { PAGE_PADDING } from './scroll-body';
 
-/** Holds controls that stay in place above a list. */
+/** A padded container for controls above a list. */
 export function Toolbar({ children }: PropsWithChildren) {
     return <View style={styles.toolbar}>{children}</View>;
 }

@@ -2,16 +2,16 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
-/** New rows arrive at the top, where they must come into view. */
+/** With scroll anchoring, prepended rows would be inserted outside the viewport. */
 const NO_SCROLL_ANCHOR = { disabled: true };
-/** By default the first screenful is laid out two rows at a time. */
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
-/** More rows than fit on a screen. */
+/** The default `initialDrawBatchSize` of 2 needs more layout passes to fill the viewport. */
+const INITIAL_BATCH_PROPS = { initialDrawBatchSize: 8 };
+/** Upper bound of the number of visible rows. */
 const SCREEN_ROW_COUNT = 16;
 
 /**
- * A FlashList that drops the rows below the visible ones while another screen covers it. A covered
- * screen can measure every row as 0 pt high, and the list would then render them all.
+ * A FlashList that truncates `data` after the visible rows while its screen is unfocused. An
+ * unfocused screen can measure every row as 0 pt high, and the list would then render them all.
  */
 export function VirtualList<Item>({
     data,
@@ -24,7 +24,7 @@ export function VirtualList<Item>({
             {...listProps}
             data={isFocused ? data : data.slice(0, topIndex + SCREEN_ROW_COUNT)}
             maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-            overrideProps={FIRST_DRAW}
+            overrideProps={INITIAL_BATCH_PROPS}
             onViewableItemsChanged={({ viewableItems }) => {
                 if (isFocused) setTopIndex(viewableItems[0]?.index ?? 0);
             }}

@@ -64,7 +64,7 @@ export function Sheet({ title, onClose, children }: PropsWithChildren<SheetProps
         modalRef.current?.present();
     }, []);
 
-    // After an unmount the content stays for the closing animation, when it must do nothing more.
+    // The content stays rendered during the closing animation, and must then ignore events.
     const isUnmounted = () => modalRef.current === null;
 
     function handleDismiss(): void {

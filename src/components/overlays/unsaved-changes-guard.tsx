@@ -6,7 +6,7 @@ import { t } from '@/locale';
 
 import { ConfirmSheet } from './confirm-sheet';
 
-/** Asks before any way of leaving the screen: its button, a swipe or Android's back button. */
+/** While `hasChanges` is true, any navigation action that removes the screen needs confirmation. */
 export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
     const navigation = useNavigation();
     const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

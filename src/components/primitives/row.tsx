@@ -12,7 +12,6 @@ export function Row({ gap = spacing.gap, isWrapping = false, style, ...viewProps
     return <View style={[styles.row(gap, isWrapping), style]} {...viewProps} />;
 }
 
-/** Takes the space that its siblings leave. */
 export function Fill({ style, ...viewProps }: ViewProps) {
     return <View style={[styles.fill, style]} {...viewProps} />;
 }

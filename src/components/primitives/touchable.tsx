@@ -2,7 +2,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { StyleSheet } from 'react-native-unistyles';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-    /** What a screen reader says. */
+    /** The accessibility label. */
     label: string;
     style?: StyleProp<ViewStyle>;
     onPress(): void;

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { LocalDate, TrendMetric, TrendPoint } from '@/domain';
 import { formatWeek } from '@/helpers/format-dates';
-import { formatMetricValue } from '@/helpers/format-sessions';
+import { formatTrendValue } from '@/helpers/format-sessions';
 import { t } from '@/locale';
 
 import { TrendChart } from '../charts/trend-chart';
@@ -18,11 +18,11 @@ interface ChangePillProps {
     value: number;
 }
 
-/** Every metric is an error, so down is better. */
+/** Every `metric` measures an error, so a `value` below `firstValue` is an improvement. */
 function ChangePill({ metric, firstValue, value }: ChangePillProps) {
-    const firstValueText = formatMetricValue(metric, firstValue);
+    const firstValueText = formatTrendValue(metric, firstValue);
     const title = t('progress.change', { value: firstValueText });
-    if (firstValueText === formatMetricValue(metric, value))
+    if (firstValueText === formatTrendValue(metric, value))
         return <Pill title={t('progress.noChange')} />;
     if (value < firstValue) return <Pill title={title} icon="trendingDown" color="accentText" />;
     return <Pill title={title} icon="trendingUp" color="warning" />;
@@ -54,11 +54,11 @@ export function TrendCard({ metric, points, today }: TrendCardProps) {
         );
     }
 
-    const shownWeek = weeks.find((week) => week.weekStart === selectedWeekStart) ?? lastWeek;
+    const displayedWeek = weeks.find((week) => week.weekStart === selectedWeekStart) ?? lastWeek;
     const summary = t('progress.chartSummary', {
         metric: title,
-        first: formatMetricValue(metric, firstWeek.value),
-        last: formatMetricValue(metric, lastWeek.value),
+        first: formatTrendValue(metric, firstWeek.value),
+        last: formatTrendValue(metric, lastWeek.value),
         count: points.length,
     });
     return (
@@ -68,18 +68,18 @@ export function TrendCard({ metric, points, today }: TrendCardProps) {
                     {title}
                 </Text>
                 <Text variant="label" color="textSecondary">
-                    {formatWeek(shownWeek.weekStart, today)}
+                    {formatWeek(displayedWeek.weekStart, today)}
                 </Text>
             </Row>
             <Row style={styles.headline}>
                 <Text variant="title" isTabular>
-                    {formatMetricValue(metric, shownWeek.value)}
+                    {formatTrendValue(metric, displayedWeek.value)}
                 </Text>
-                {shownWeek !== firstWeek && (
+                {displayedWeek !== firstWeek && (
                     <ChangePill
                         metric={metric}
                         firstValue={firstWeek.value}
-                        value={shownWeek.value}
+                        value={displayedWeek.value}
                     />
                 )}
             </Row>
@@ -87,7 +87,7 @@ export function TrendCard({ metric, points, today }: TrendCardProps) {
                 points={points}
                 unit={metric === 'startLineError' ? '°' : '%'}
                 summary={summary}
-                highlightedIndex={shownWeek.index}
+                highlightedIndex={displayedWeek.index}
                 onSelectWeek={setSelectedWeekStart}
             />
         </Card>

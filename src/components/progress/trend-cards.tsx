@@ -14,7 +14,7 @@ import { useToday } from '@/hooks/use-today';
 import { t } from '@/locale';
 
 import { TrendCard } from './trend-card';
-import { EmptyState } from '../feedback/empty-state';
+import { StatusPanel } from '../feedback/status-panel';
 import { createOptions } from '../forms/option';
 import { SegmentedControl } from '../forms/segmented-control';
 
@@ -23,7 +23,7 @@ const RANGE_OPTIONS = createOptions<number>(TREND_WEEK_COUNTS, (count) =>
     t('progress.weekCount', { count }),
 );
 
-/** The range control and the three charts. `sessions` are newest first. */
+/** `sessions` must be newest first. */
 export function TrendCards({ sessions, filter }: { sessions: Session[]; filter: SessionFilter }) {
     const today = useToday();
     const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
@@ -46,7 +46,7 @@ export function TrendCards({ sessions, filter }: { sessions: Session[]; filter: 
                     />
                 ))
             ) : (
-                <EmptyState
+                <StatusPanel
                     icon="chartLine"
                     isPositive
                     title={t('progress.notEnoughTitle')}

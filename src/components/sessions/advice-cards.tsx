@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { ADVICE_DRILL_MODES } from '@/domain';
 import { type AdvisedSession, explainAdvice } from '@/helpers/explain-advice';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { type AdviceLineProps, type DrillAction, DrillButton } from './drill-button';
@@ -13,7 +13,7 @@ import { Icon } from '../primitives/icon';
 import { Row } from '../primitives/row';
 import { Text } from '../primitives/text';
 
-/** The first line of advice is the one to act on, so only its card has the accent. */
+/** The first advice code has the highest priority, so only its card uses the accent colour. */
 const FIRST_CARD = {
     card: 'accent',
     badge: 'onAccent',
@@ -57,7 +57,6 @@ function AdviceCard({ code, session, ...drillAction }: AdviceLineProps & DrillAc
     );
 }
 
-/** Every line of a session's advice, each with its evidence, a tip and its drill. */
 export function AdviceCards({
     session,
     ...drillAction

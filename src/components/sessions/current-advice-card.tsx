@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { Session } from '@/domain';
 import { explainAdvice } from '@/helpers/explain-advice';
 import { joinDetails } from '@/helpers/format-text';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { type DrillAction, DrillButton } from './drill-button';

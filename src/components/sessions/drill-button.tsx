@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/buttons/button';
 import type { ButtonVariant } from '@/components/buttons/button-colors';
-import { ADVICE_DRILL_MODES, type AdviceCode, type Exercise } from '@/domain';
+import { ADVICE_DRILL_MODES, type AdviceCode, type ModeAndTarget } from '@/domain';
 import type { AdvisedSession } from '@/helpers/explain-advice';
 import { t } from '@/locale';
 
 export interface DrillAction {
-    /** Without it, the button shows the drill's name. */
+    /** The default title is `drillName`. */
     formatTitle?(drillName: string): string;
-    onOpenDrill(exercise: Exercise): void;
+    onOpenDrill(drill: ModeAndTarget): void;
 }
 
 export interface AdviceLineProps {

@@ -20,7 +20,7 @@ import { Row } from '../primitives/row';
 import { Text } from '../primitives/text';
 import { Touchable, type TouchableProps } from '../primitives/touchable';
 
-/** Five columns share the width, so their text grows less than other text. */
+/** `maxFontSizeMultiplier` is below the default, so that five columns fit in a row. */
 const CELL_PROPS = {
     isTabular: true,
 

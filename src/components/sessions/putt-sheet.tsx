@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import type { Putt } from '@/domain';
 import { getPuttQuantities, PUTT_READINGS } from '@/helpers/format-sessions';
 import { joinDetails } from '@/helpers/format-text';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { Sheet } from '../overlays/sheet';

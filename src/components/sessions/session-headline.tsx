@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { compareWithEarlierDrills, type Session } from '@/domain';
 import type { AdvisedSession } from '@/helpers/explain-advice';
-import { formatExercise } from '@/helpers/format-sessions';
+import { formatModeAndTarget } from '@/helpers/format-sessions';
 import { joinDetails } from '@/helpers/format-text';
 import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { ScoreRing } from '../charts/score-ring';
@@ -47,7 +47,7 @@ export function SessionHeadline({ session, golferSessions }: SessionHeadlineProp
                     {conditions}
                 </Text>
                 <Text role="heading" variant={isSmallScreen ? 'section' : 'title'}>
-                    {formatExercise(session, units)}
+                    {formatModeAndTarget(session, units)}
                 </Text>
                 {isPersonalBest && (
                     <Row gap={6}>

@@ -20,7 +20,6 @@ interface SessionReportProps extends DrillAction {
     golferSessions: readonly Session[];
 }
 
-/** The body of Session Summary and Session Detail. */
 export function SessionReport({
     session,
     putts,

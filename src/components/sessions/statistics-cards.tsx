@@ -2,7 +2,7 @@ import type { PuttStatistics } from '@/domain';
 import type { AdvisedSession } from '@/helpers/explain-advice';
 import {
     formatAngle,
-    formatGap,
+    formatLength,
     formatLengthError,
     formatQuantity,
     getDistanceQuantity,
@@ -11,7 +11,7 @@ import {
     getStartLineQuantity,
 } from '@/helpers/format-measurements';
 import { NO_VALUE } from '@/helpers/format-text';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { listTrendFigures } from './trend-figures';
@@ -19,12 +19,12 @@ import { Card } from '../primitives/card';
 import { FigureGrid } from '../primitives/figure';
 import { Text } from '../primitives/text';
 
-interface StatisticsProps {
+interface StatisticsCardProps {
     session: AdvisedSession;
     puttStatistics: PuttStatistics;
 }
 
-export function AveragesCard({ session, puttStatistics }: StatisticsProps) {
+export function AveragesCard({ session, puttStatistics }: StatisticsCardProps) {
     const units = useUnits();
     const { avgDistanceM, avgLaunchDeg, avgSpinRpm, mishitCount } = puttStatistics;
     const figures = [
@@ -46,7 +46,7 @@ export function AveragesCard({ session, puttStatistics }: StatisticsProps) {
     );
 }
 
-export function DispersionCard({ session, puttStatistics }: StatisticsProps) {
+export function DispersionCard({ session, puttStatistics }: StatisticsCardProps) {
     const units = useUnits();
     const { avgStartLineDeg, puttCount, targetDistanceM } = session;
     const { avgDistanceM, distanceSdM, startLineSdDeg } = puttStatistics;
@@ -60,7 +60,10 @@ export function DispersionCard({ session, puttStatistics }: StatisticsProps) {
         { label: t('dispersion.lineBias'), value: lineBias },
         { label: t('dispersion.lineSpread'), value: formatSpread(formatAngle(startLineSdDeg)) },
         { label: t('dispersion.lengthBias'), value: lengthBias },
-        { label: t('dispersion.lengthSpread'), value: formatSpread(formatGap(distanceSdM, units)) },
+        {
+            label: t('dispersion.lengthSpread'),
+            value: formatSpread(formatLength(distanceSdM, units)),
+        },
     ];
     return (
         <Card>

@@ -4,19 +4,19 @@ import { useStore } from 'zustand';
 import { AccountProviders } from '@/components/layout/account-providers';
 import { useAppStores } from '@/hooks/use-services';
 import { useSessionFeedback } from '@/hooks/use-session-feedback';
-import { useUser } from '@/hooks/use-user';
+import { useSignedInUser } from '@/hooks/use-signed-in-user';
 
-/** Puts the tabs behind a screen that a link opens. */
+/** Adds the tabs to the back stack of a deep link. */
 export const unstable_settings = { anchor: '(tabs)' };
 
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
-/** A drag across a chart selects a week, so it must not also go back. */
+/** The full-screen back gesture would conflict with the drag that selects a chart's week. */
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 
 function SignedInStack() {
-    const { role } = useUser();
-    // Here, not on Live Putting, because a session keeps recording on every screen.
+    const { role } = useSignedInUser();
+    // Mounted in the layout, because recording continues when Live Putting is closed.
     useSessionFeedback();
     return (
         <Stack screenOptions={{ headerShown: false }}>

@@ -4,7 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { Button } from '@/components/buttons/button';
-import { EmptyState } from '@/components/feedback/empty-state';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import { Footer, ScreenFrame } from '@/components/layout/screen-frame';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/locale';
@@ -21,7 +21,7 @@ export function CrashScreen({ error }: ErrorBoundaryProps) {
 
     return (
         <ScreenFrame>
-            <EmptyState icon="circleAlert" title={t('crash.title')} message={t('crash.message')} />
+            <StatusPanel icon="circleAlert" title={t('crash.title')} message={t('crash.message')} />
             <Footer>
                 <Button
                     title={t('crash.restart')}

@@ -9,7 +9,7 @@ import { updateProfile } from '@/crud/profile';
 import { displayNameSchema } from '@/helpers/field-schemas';
 import { useAccount } from '@/hooks/use-account';
 import { useLocalWrite } from '@/hooks/use-local-write';
-import { useUser } from '@/hooks/use-user';
+import { useSignedInUser } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 const nameFormSchema = z.object({ displayName: displayNameSchema });
@@ -17,7 +17,7 @@ const nameFormSchema = z.object({ displayName: displayNameSchema });
 export function EditNameScreen() {
     const account = useAccount();
     const attemptWrite = useLocalWrite();
-    const { displayName } = useUser();
+    const { displayName } = useSignedInUser();
     const { control, handleSubmit, setError } = useForm({
         resolver: zodResolver(nameFormSchema),
         defaultValues: { displayName },

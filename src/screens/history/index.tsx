@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/buttons/button';
-import { EmptyState } from '@/components/feedback/empty-state';
 import { ListSkeleton } from '@/components/feedback/list-skeleton';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import { RestoreBanner } from '@/components/feedback/sync-banners';
 import { DateFilter } from '@/components/history/date-filter';
 import { ModeFilter } from '@/components/history/mode-filter';
@@ -18,7 +18,7 @@ import { t } from '@/locale';
 
 function NoSessions() {
     return (
-        <EmptyState
+        <StatusPanel
             icon="history"
             isPositive
             title={t('history.emptyTitle')}
@@ -29,7 +29,7 @@ function NoSessions() {
                 isCompact
                 onPress={() => openSessionSetup({ mode: 'free' })}
             />
-        </EmptyState>
+        </StatusPanel>
     );
 }
 

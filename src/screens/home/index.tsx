@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import { Button } from '@/components/buttons/button';
-import { EmptyState } from '@/components/feedback/empty-state';
 import { ListSkeleton } from '@/components/feedback/list-skeleton';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import { RestoreBanner } from '@/components/feedback/sync-banners';
 import { SyncNotice } from '@/components/feedback/sync-notice';
 import { ScrollBody } from '@/components/layout/scroll-body';
@@ -62,7 +62,7 @@ function NoSessions({ hasActiveSession }: { hasActiveSession: boolean }) {
     if (!isHistoryComplete) return <ListSkeleton />;
     if (!hasActiveSession) return <FirstPuttCard />;
     return (
-        <EmptyState
+        <StatusPanel
             icon="flag"
             title={t('home.firstSessionTitle')}
             message={t('home.firstSessionMessage')}

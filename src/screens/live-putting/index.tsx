@@ -10,7 +10,7 @@ import { goHome } from '@/helpers/navigation';
 import { useActiveSession } from '@/hooks/use-active-session';
 import { useFocusedValue } from '@/hooks/use-focused-value';
 import { useScreenAwake } from '@/hooks/use-screen-awake';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { useVoiceSetting } from '@/hooks/use-voice-setting';
 import { t } from '@/locale';
 
@@ -58,11 +58,11 @@ export function LivePuttingScreen() {
                     }
                     trailing={<VoiceToggle />}
                 />
-                <LatestPuttCard exercise={session} />
+                <LatestPuttCard session={session} />
             </AccentHeader>
             <Fill style={styles.body}>
                 <LiveNotices session={session} />
-                <PuttList exercise={session} />
+                <PuttList session={session} />
             </Fill>
         </ScreenFrame>
     );

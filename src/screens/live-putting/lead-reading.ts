@@ -1,6 +1,6 @@
 import {
     calculatePaceDifferencePct,
-    type Exercise,
+    type ModeAndTarget,
     ON_LINE_LIMIT_DEG,
     type Putt,
     type SessionMode,
@@ -16,7 +16,7 @@ import { getPuttQuantities, type PuttReading } from '@/helpers/format-sessions';
 import { joinDetails } from '@/helpers/format-text';
 import { t } from '@/locale';
 
-/** The reading that each mode trains, which the card shows largest. */
+/** The reading that `LatestPuttCard` displays as its primary value in each mode. */
 export const LEAD_READINGS: Record<SessionMode, PuttReading> = {
     free: 'distance',
     distance: 'distance',
@@ -32,7 +32,7 @@ export function getLeadQuantity(putt: Putt, mode: SessionMode, units: Units): Qu
 export function describeLeadReading(
     putt: Putt,
     earlierPutts: readonly Putt[],
-    { mode, targetDistanceM }: Exercise,
+    { mode, targetDistanceM }: ModeAndTarget,
     units: Units,
 ): string {
     if (putt.excluded) return t('live.notCounted');

@@ -2,7 +2,7 @@ import { addDays, countDaysBetween, getLocalDate, type LocalDate, type Plan } fr
 
 import type { PlanDraft } from './plan-schemas';
 
-/** Each due date lies as many days after `today` as it lay after the day `plan` was written. */
+/** The offset of each `dueDate` from `plan.createdAt` becomes its offset from `today`. */
 export function copyPlan(plan: Plan, today: LocalDate): PlanDraft {
     const createdDate = getLocalDate(plan.createdAt);
     const shiftDate = (date: LocalDate) =>

@@ -12,7 +12,7 @@ import { listOpenPlanItems } from '@/domain';
 import { joinDetails, joinPhrases } from '@/helpers/format-text';
 import { useBall } from '@/hooks/use-ball';
 import { usePlans } from '@/hooks/use-plans';
-import { useUser } from '@/hooks/use-user';
+import { useSignedInUser } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { AccountSettings } from './components/account-settings';
@@ -20,7 +20,7 @@ import { DataSettings } from './components/data-settings';
 import { PreferenceSettings } from './components/preference-settings';
 
 function IdentityCard() {
-    const { displayName, email, role } = useUser();
+    const { displayName, email, role } = useSignedInUser();
     const details = joinDetails(t(`profile.roles.${role}`), email);
     return (
         <RowCard

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { EmptyState } from '@/components/feedback/empty-state';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import { SyncFailedBanner, SyncPendingBanner } from '@/components/feedback/sync-banners';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { SavedSession } from '@/components/sessions/saved-session';
@@ -51,7 +51,7 @@ export function SessionDetailScreen({ sessionId }: { sessionId: string }) {
                     onOpenDrill={openSessionSetup}
                 />
             ) : (
-                <EmptyState
+                <StatusPanel
                     icon="cloudDownload"
                     title={t('requestFailed')}
                     message={t('sessionDetail.puttsUnavailable')}

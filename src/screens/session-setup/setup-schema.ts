@@ -7,7 +7,7 @@ import { noteSchema } from '@/helpers/field-schemas';
 import { createSteppedSchema, createTargetSchema, noTargetSchema } from '@/helpers/number-input';
 
 const commonFieldsSchema = z.object({
-    /** Null when the user is the one putting. */
+    /** Null when the golfer is the signed-in user. */
     student: z.object({ id: z.string(), displayName: z.string() }).nullable(),
     stimp: createSteppedSchema(STIMP_RANGE),
     surface: z.enum(surfaceValues),

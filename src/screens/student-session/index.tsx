@@ -28,9 +28,7 @@ function StudentSession({ student, sessionId }: { student: Student; sessionId: s
                     session={session}
                     putts={session.putts}
                     golferSessions={sessionsQuery.data ?? []}
-                    onOpenDrill={(exercise) =>
-                        openSessionSetup({ ...exercise, studentId: student.id })
-                    }
+                    onOpenDrill={(drill) => openSessionSetup({ ...drill, studentId: student.id })}
                 />
             ) : (
                 <QueryPlaceholder query={sessionQuery} />

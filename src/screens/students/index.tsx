@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { Banner } from '@/components/feedback/banner';
-import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryPlaceholder } from '@/components/feedback/query-placeholder';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import { SyncNotice } from '@/components/feedback/sync-notice';
 import { CardList } from '@/components/layout/card-list';
 import { TabScreen } from '@/components/layout/tab-screen';
@@ -19,7 +19,7 @@ import { useRefetchOnFocus } from './hooks/use-refetch-on-focus';
 
 function NoStudents() {
     return (
-        <EmptyState
+        <StatusPanel
             icon="users"
             isPositive
             title={t('students.emptyTitle')}
@@ -30,7 +30,7 @@ function NoStudents() {
 
 function NoMatch() {
     return (
-        <EmptyState
+        <StatusPanel
             icon="search"
             title={t('students.noMatchTitle')}
             message={t('students.noMatchMessage')}

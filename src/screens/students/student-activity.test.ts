@@ -10,7 +10,7 @@ function describeLastSession(date: string, weekSessionCount: number) {
     return describeActivity(createStudent({ lastSession, weekSessionCount }), TODAY);
 }
 
-it('says when a student without sessions joined', () => {
+it('returns the link date of a student without sessions', () => {
     const student = createStudent({ linkedAt: getStartTimestamp('2027-01-07') });
 
     expect(describeActivity(student, TODAY)).toEqual({

@@ -1,7 +1,7 @@
 import {
     countDaysBetween,
     getLocalDate,
-    getWeekStart,
+    getMondayOfWeek,
     type LocalDate,
     type Student,
 } from '@/domain';
@@ -9,7 +9,7 @@ import { formatRelativeDay } from '@/helpers/format-dates';
 import { joinDetails } from '@/helpers/format-text';
 import { t } from '@/locale';
 
-/** A student with no session for this many days has stopped practising. */
+/** The number of days without a session from which a student is inactive. */
 const INACTIVE_DAY_COUNT = 7;
 
 export interface StudentActivity {
@@ -30,8 +30,8 @@ export function describeActivity(student: Student, today: LocalDate): StudentAct
         return { text: t('students.stopped', { count: idleDayCount }), isInactive: true };
     }
 
-    // A list stored last week still carries last week's count.
-    const hasWeekCount = weekSessionCount > 0 && lastDate >= getWeekStart(today);
+    // `weekSessionCount` is stale in a list that was cached in an earlier week.
+    const hasWeekCount = weekSessionCount > 0 && lastDate >= getMondayOfWeek(today);
     const text = joinDetails(
         t('students.practised', { day: formatRelativeDay(lastDate, today) }),
         hasWeekCount && t('students.weekSessionCount', { count: weekSessionCount }),

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/buttons/button';
-import { EmptyState } from '@/components/feedback/empty-state';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import { FieldError } from '@/components/forms/field-error';
 import { CardList } from '@/components/layout/card-list';
 import { StackScreen } from '@/components/layout/stack-screen';
@@ -36,7 +36,7 @@ export function SyncStatusScreen() {
                 keyExtractor={(entry) => entry.id}
                 renderItem={({ item: entry }) => <EntryCard entry={entry} />}
                 emptyState={
-                    <EmptyState
+                    <StatusPanel
                         icon="cloudCheck"
                         isPositive
                         title={t('sync.syncedTitle')}

@@ -3,7 +3,7 @@ import type { Base64, Device } from 'react-native-ble-plx';
 import type { DiscoveredBall } from './ball-transport';
 import { BATTERY_CHARACTERISTIC } from './protocol';
 
-/** What iOS reports when it could not measure the signal. */
+/** The sentinel value that iOS reports for an unavailable RSSI. */
 const UNAVAILABLE_RSSI = 127;
 
 /** Returns no bytes for a `value` that is missing or not Base64. */

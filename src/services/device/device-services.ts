@@ -17,7 +17,7 @@ function getRegionUnits(): Units {
     return measurementSystem === 'us' || measurementSystem === 'uk' ? 'imperial' : 'metric';
 }
 
-/** The phone's own services. An entry point adds the ball, the API and the crash reporter. */
+/** The native adapters. Each entry point supplies the omitted services. */
 export const deviceServices: Omit<Services, 'ballTransport' | 'createApiClient' | 'crashReporter'> =
     {
         deviceEvents: systemEvents,

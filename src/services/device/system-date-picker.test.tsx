@@ -4,7 +4,7 @@ import '@/theme/configure';
 
 import { SystemDatePicker } from './system-date-picker';
 
-/** Stands in for both the iOS component and the Android dialog, which take the same options. */
+/** Mocks both the iOS component and the Android dialog, which take the same options. */
 const mockShowPicker = jest.fn().mockReturnValue(null);
 
 jest.mock('@react-native-community/datetimepicker', () => ({

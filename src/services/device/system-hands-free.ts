@@ -10,7 +10,7 @@ const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
     warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
 };
 
-/** A phone may lack a motor or a voice, or refuse a wake lock. Practice goes on without them. */
+/** Haptics, speech and wake locks can be unavailable, and recording does not depend on them. */
 function ignoreFailure(): void {}
 
 let speechRequestCount = 0;
@@ -22,7 +22,7 @@ async function replaceUtterance(text: string | null): Promise<void> {
     const requestNumber = speechRequestCount;
     await Speech.stop();
     if (text !== null && requestNumber === speechRequestCount) {
-        // With its own audio session, iOS lowers music for the sentence instead of stopping it.
+        // With a separate audio session, iOS ducks other audio instead of interrupting it.
         Speech.speak(text, { language: 'en', useApplicationAudioSession: false });
     }
 }

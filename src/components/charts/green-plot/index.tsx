@@ -9,7 +9,7 @@ import {
     getStartLineQuantity,
 } from '@/helpers/format-measurements';
 import { useLayoutSize } from '@/hooks/use-layout-size';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { createPlotGeometry, projectPutt } from './geometry';
@@ -38,7 +38,7 @@ function describePlot(putts: Putt[], units: Units): string {
     });
 }
 
-/** The green from above, with a dot where each included putt is estimated to stop. */
+/** A top-down plot of the estimated end position of each included putt. */
 export function GreenPlot({ putts, targetDistanceM, emphasis, height }: GreenPlotProps) {
     const { colors } = useUnistyles().theme;
     const units = useUnits();

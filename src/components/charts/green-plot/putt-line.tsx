@@ -15,7 +15,7 @@ const DRAW_ANIMATION = { duration: 450, easing: Easing.out(Easing.quad) };
 
 const AnimatedLine = createAnimatedComponent(Line);
 
-/** Draws outward once, when mounted. The ball is at `end` from the first frame. */
+/** Animates the line from `start` to `end` on mount. The marker at `end` is not animated. */
 export function PuttLine({ start, end }: { start: Point; end: Point }) {
     const { colors } = useUnistyles().theme;
     const progress = useSharedValue(0);

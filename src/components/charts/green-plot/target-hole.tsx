@@ -20,7 +20,7 @@ interface TargetHoleProps {
     labelDirection: 1 | -1;
 }
 
-/** The hole, stretched like the putts, in the band of lengths that need no advice. */
+/** Draws the hole at the plot's lateral scale, in a band of ±`DISTANCE_ERROR_THRESHOLD_PCT`. */
 export function TargetHole({ geometry, distanceM, labelDirection }: TargetHoleProps) {
     const { colors } = useUnistyles().theme;
     const { width, pixelsPerMeter, lateralPixelsPerMeter } = geometry;

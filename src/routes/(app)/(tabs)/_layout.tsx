@@ -1,10 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 
 import { TabBar } from '@/components/layout/tab-bar';
-import { useUser } from '@/hooks/use-user';
+import { useSignedInUser } from '@/hooks/use-signed-in-user';
 
 export default function TabsLayout() {
-    const { role } = useUser();
+    const { role } = useSignedInUser();
     return (
         <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
             <Tabs.Screen name="index" />

@@ -11,7 +11,7 @@ import {
 } from '@/domain';
 import { formatTarget } from '@/helpers/format-measurements';
 import { openSessionSetup } from '@/helpers/navigation';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { DrillCard } from './drill-card';

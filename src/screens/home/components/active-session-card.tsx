@@ -2,11 +2,11 @@ import { SummaryRowCard } from '@/components/buttons/summary-row-card';
 import { IconBadge } from '@/components/primitives/badge';
 import { MODE_ICONS } from '@/components/sessions/session-options';
 import { selectIncludedPutts } from '@/domain';
-import { formatExercise } from '@/helpers/format-sessions';
+import { formatModeAndTarget } from '@/helpers/format-sessions';
 import { joinDetails } from '@/helpers/format-text';
 import { openLivePutting } from '@/helpers/navigation';
 import { useActivePutts } from '@/hooks/use-active-session';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 import type { ActiveSession } from '@/storage/local-records';
 
@@ -17,7 +17,7 @@ export function ActiveSessionCard({ session }: { session: ActiveSession }) {
         <SummaryRowCard
             caption={t(session.isPaused ? 'home.sessionPaused' : 'home.sessionInProgress')}
             captionColor="accentText"
-            title={formatExercise(session, units)}
+            title={formatModeAndTarget(session, units)}
             detail={joinDetails(t('counts.putts', { count: puttCount }), session.studentName)}
             leading={
                 <IconBadge

@@ -8,10 +8,10 @@ import { Text } from '@/components/primitives/text';
 import { listTrendFigures } from '@/components/sessions/trend-figures';
 import { getLocalDate, type Session } from '@/domain';
 import { formatRelativeDay } from '@/helpers/format-dates';
-import { formatExercise } from '@/helpers/format-sessions';
+import { formatModeAndTarget } from '@/helpers/format-sessions';
 import { capitalizeText, joinDetails, joinPhrases } from '@/helpers/format-text';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { useToday } from '@/hooks/use-today';
-import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
 const FIGURE_COUNT = 3;
@@ -20,7 +20,7 @@ export function LastSessionCard({ session }: { session: Session }) {
     const { id, puttCount, score, startedAt } = session;
     const day = formatRelativeDay(getLocalDate(startedAt), useToday());
     const caption = joinDetails(t('home.lastSession'), capitalizeText(day));
-    const title = formatExercise(session, useUnits());
+    const title = formatModeAndTarget(session, useUnits());
     const puttCountFigure = { label: t('statistics.puttCount'), value: String(puttCount) };
     const figures = [...listTrendFigures(session), puttCountFigure].slice(0, FIGURE_COUNT);
 

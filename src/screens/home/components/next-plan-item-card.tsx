@@ -2,12 +2,12 @@ import { SummaryRowCard } from '@/components/buttons/summary-row-card';
 import { IconBadge } from '@/components/primitives/badge';
 import { findNextPlanItem, isPastDue } from '@/domain';
 import { formatDueDate, formatRounds } from '@/helpers/format-plans';
-import { formatExercise } from '@/helpers/format-sessions';
+import { formatModeAndTarget } from '@/helpers/format-sessions';
 import { joinDetails } from '@/helpers/format-text';
 import { startPlanItem } from '@/helpers/navigation';
 import { usePlans } from '@/hooks/use-plans';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { useToday } from '@/hooks/use-today';
-import { useUnits } from '@/hooks/use-user';
 import { t } from '@/locale';
 
 export function NextPlanItemCard() {
@@ -23,7 +23,7 @@ export function NextPlanItemCard() {
                 item.dueDate && formatDueDate(item.dueDate, today),
             )}
             captionColor={isPastDue(item.dueDate, today) ? 'error' : 'textSecondary'}
-            title={formatExercise(item, units)}
+            title={formatModeAndTarget(item, units)}
             detail={formatRounds(item)}
             leading={<IconBadge icon="clipboardList" />}
             onPress={() => startPlanItem(item)}

@@ -10,7 +10,7 @@ import {
     DAYS_PER_WEEK,
     filterSessions,
     getLocalDate,
-    getWeekStart,
+    getMondayOfWeek,
     type LocalDate,
     type Session,
 } from '@/domain';
@@ -18,18 +18,18 @@ import { useToday } from '@/hooks/use-today';
 import { t } from '@/locale';
 import type { ColorName } from '@/theme/colors';
 
-interface DayProps {
+interface WeekStripDayProps {
     date: LocalDate;
     isToday: boolean;
     hasSession: boolean;
 }
 
-function getOutlineColor({ isToday, hasSession }: DayProps): ColorName {
+function getOutlineColor({ isToday, hasSession }: WeekStripDayProps): ColorName {
     if (isToday) return 'textPrimary';
     return hasSession ? 'accent' : 'border';
 }
 
-function Day(props: DayProps) {
+function WeekStripDay(props: WeekStripDayProps) {
     const { date, isToday, hasSession } = props;
     const day = dayjs(date);
     const dayName = day.format('dddd D MMMM');
@@ -57,7 +57,7 @@ function Day(props: DayProps) {
 
 export function WeekStrip({ sessions }: { sessions: Session[] }) {
     const today = useToday();
-    const weekStart = getWeekStart(today);
+    const weekStart = getMondayOfWeek(today);
     const dates = range(DAYS_PER_WEEK).map((dayIndex) => addDays(weekStart, dayIndex));
     const sessionDates = filterSessions(sessions, { startDate: weekStart }).map((session) =>
         getLocalDate(session.startedAt),
@@ -65,7 +65,7 @@ export function WeekStrip({ sessions }: { sessions: Session[] }) {
     return (
         <Row gap={4} style={styles.strip}>
             {dates.map((date) => (
-                <Day
+                <WeekStripDay
                     key={date}
                     date={date}
                     isToday={date === today}

@@ -5,22 +5,22 @@ import { Divider } from '@/components/primitives/divider';
 import { Figure, QuantityText } from '@/components/primitives/figure';
 import { Fill, Row } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
-import type { Exercise } from '@/domain';
+import type { ModeAndTarget } from '@/domain';
 import { getPuttQuantities, PUTT_READINGS } from '@/helpers/format-sessions';
 import { NO_VALUE } from '@/helpers/format-text';
 import { useActivePutts } from '@/hooks/use-active-session';
 import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { describeLeadReading, getLeadQuantity, LEAD_READINGS } from '../lead-reading';
 import { ScoreDisc } from './score-disc';
 
-export function LatestPuttCard({ exercise }: { exercise: Exercise }) {
+export function LatestPuttCard({ session }: { session: ModeAndTarget }) {
     const putts = useActivePutts();
     const units = useUnits();
     const isSmallScreen = useIsSmallScreen();
-    const { mode } = exercise;
+    const { mode } = session;
     const putt = putts.at(-1);
     const quantities = putt && getPuttQuantities(putt, units);
     const otherReadings = PUTT_READINGS.filter((reading) => reading !== LEAD_READINGS[mode]);
@@ -41,7 +41,7 @@ export function LatestPuttCard({ exercise }: { exercise: Exercise }) {
                     />
                     <Text variant="rowTitle" color="onAccent">
                         {putt
-                            ? describeLeadReading(putt, putts.slice(0, -1), exercise, units)
+                            ? describeLeadReading(putt, putts.slice(0, -1), session, units)
                             : t('live.waitingMessage')}
                     </Text>
                 </Fill>

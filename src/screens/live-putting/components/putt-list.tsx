@@ -7,29 +7,29 @@ import { VirtualList } from '@/components/layout/virtual-list';
 import { Fill } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
 import { AveragesRow } from '@/components/sessions/putt-row';
-import { clampToRange, type Exercise, isDrillComplete, type Putt } from '@/domain';
+import { clampToRange, type ModeAndTarget, isDrillComplete, type Putt } from '@/domain';
 import { useAccount } from '@/hooks/use-account';
 import { useActivePutts } from '@/hooks/use-active-session';
 import { useLayoutSize } from '@/hooks/use-layout-size';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { ActivePuttSheet } from './active-putt-sheet';
 import { SessionProgress } from './session-progress';
 import { SwipeablePuttRow } from './swipeable-putt-row';
 
-/** The plot leaves this much height for the progress, the averages and three putts. */
+/** Height in points of the progress row, the averages row and three putt rows. */
 const RESERVED_HEIGHT = 212;
 const MIN_PLOT_HEIGHT = 132;
 const MAX_PLOT_HEIGHT = 280;
 
 interface ListHeaderProps {
     putts: readonly Putt[];
-    exercise: Exercise;
+    session: ModeAndTarget;
     listHeight: number;
 }
 
-function ListHeader({ putts, exercise, listHeight }: ListHeaderProps) {
+function ListHeader({ putts, session, listHeight }: ListHeaderProps) {
     const units = useUnits();
     const plotHeight = clampToRange(listHeight - RESERVED_HEIGHT, MIN_PLOT_HEIGHT, MAX_PLOT_HEIGHT);
     return (
@@ -37,11 +37,11 @@ function ListHeader({ putts, exercise, listHeight }: ListHeaderProps) {
             <Toolbar>
                 <GreenPlot
                     putts={putts}
-                    targetDistanceM={exercise.targetDistanceM}
+                    targetDistanceM={session.targetDistanceM}
                     emphasis="latestPutt"
                     height={plotHeight}
                 />
-                <SessionProgress putts={putts} mode={exercise.mode} />
+                <SessionProgress putts={putts} mode={session.mode} />
             </Toolbar>
             <AveragesRow putts={putts} units={units} />
         </>
@@ -58,7 +58,7 @@ function NoPutts() {
     );
 }
 
-export function PuttList({ exercise }: { exercise: Exercise }) {
+export function PuttList({ session }: { session: ModeAndTarget }) {
     const { liveSession, storage } = useAccount();
     // Deferred, so that the card shows a new putt without waiting for the plot and the list.
     const putts = useDeferredValue(useActivePutts());
@@ -67,7 +67,7 @@ export function PuttList({ exercise }: { exercise: Exercise }) {
     const [selectedPuttId, setSelectedPuttId] = useState<string | null>(null);
     const selectedPutt = putts.find((putt) => putt.id === selectedPuttId);
 
-    // If the putt cannot be restored, its sheet opens to say why.
+    // If the putt is unchanged, opens its sheet, which displays the restore blocker.
     const toggleExclusion = useCallback(
         (puttId: string) => {
             const previousPutt = storage.activePutts.findItem(puttId);
@@ -93,14 +93,14 @@ export function PuttList({ exercise }: { exercise: Exercise }) {
                     />
                 )}
                 ListHeaderComponent={
-                    <ListHeader putts={putts} exercise={exercise} listHeight={height} />
+                    <ListHeader putts={putts} session={session} listHeight={height} />
                 }
                 ListEmptyComponent={NoPutts}
             />
             {selectedPutt && (
                 <ActivePuttSheet
                     putt={selectedPutt}
-                    isDrillComplete={isDrillComplete(putts, exercise.mode)}
+                    isDrillComplete={isDrillComplete(putts, session.mode)}
                     onClose={() => setSelectedPuttId(null)}
                 />
             )}

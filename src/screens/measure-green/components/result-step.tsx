@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/buttons/button';
-import { EmptyState } from '@/components/feedback/empty-state';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import { ScrollBody } from '@/components/layout/scroll-body';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { IconBadge } from '@/components/primitives/badge';
@@ -11,7 +11,7 @@ import { classifyGreenSpeed, type GreenMeasurement } from '@/domain';
 import { formatDecimal } from '@/helpers/format-measurements';
 import { measuredStimps } from '@/helpers/measured-stimps';
 import { goBack } from '@/helpers/navigation';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 function StimpCard({ stimp }: { stimp: number }) {
@@ -32,14 +32,14 @@ function StimpCard({ stimp }: { stimp: number }) {
     );
 }
 
-function Outcome({ result }: { result: GreenMeasurement }) {
+function MeasurementResult({ result }: { result: GreenMeasurement }) {
     const units = useUnits();
     switch (result.status) {
         case 'measured':
             return <StimpCard stimp={result.stimp} />;
         case 'outOfRange':
             return (
-                <EmptyState
+                <StatusPanel
                     icon="ruler"
                     title={t('measure.outOfRangeTitle', { stimp: result.stimp })}
                     message={t('measure.outOfRangeMessage', {
@@ -49,7 +49,7 @@ function Outcome({ result }: { result: GreenMeasurement }) {
             );
         case 'inconsistent':
             return (
-                <EmptyState
+                <StatusPanel
                     icon="circleAlert"
                     title={t('measure.inconsistentTitle')}
                     message={t('measure.inconsistentMessage', {
@@ -61,7 +61,7 @@ function Outcome({ result }: { result: GreenMeasurement }) {
     }
 }
 
-function returnStimp(stimp: number): void {
+function submitStimp(stimp: number): void {
     measuredStimps.emitEvent(stimp);
     goBack();
 }
@@ -78,7 +78,7 @@ export function ResultStep({ result, onEdit, onRestart }: ResultStepProps) {
             {result.status === 'measured' ? (
                 <Button
                     title={t('measure.useStimp', { stimp: result.stimp })}
-                    onPress={() => returnStimp(result.stimp)}
+                    onPress={() => submitStimp(result.stimp)}
                 />
             ) : (
                 <Button title={t('measure.checkDistances')} onPress={onEdit} />
@@ -89,7 +89,7 @@ export function ResultStep({ result, onEdit, onRestart }: ResultStepProps) {
     return (
         <StackScreen title={t('measure.title')} footer={footer}>
             <ScrollBody>
-                <Outcome result={result} />
+                <MeasurementResult result={result} />
             </ScrollBody>
         </StackScreen>
     );

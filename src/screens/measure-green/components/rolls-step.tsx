@@ -15,7 +15,7 @@ import { MEASUREMENT_PUTT_COUNT } from '@/domain';
 import { formatQuantity, getSpeedQuantity } from '@/helpers/format-measurements';
 import { useBall } from '@/hooks/use-ball';
 import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import type { GreenMeasurementForm, MeasurementControl } from '../hooks/use-green-measurement';
@@ -54,9 +54,9 @@ function RollField({ control, rollIndex, speedMs, onRemove }: RollFieldProps) {
     );
 }
 
-function AwaitedRoll({ number, isNext }: { number: number; isNext: boolean }) {
+function PendingRoll({ number, isNext }: { number: number; isNext: boolean }) {
     return (
-        <Row style={styles.awaitedRoll(isNext)}>
+        <Row style={styles.pendingRoll(isNext)}>
             <Text variant="bodyStrong" color={isNext ? 'accentText' : 'textSecondary'}>
                 {t(isNext ? 'measure.rollNow' : 'putt.title', { number })}
             </Text>
@@ -98,7 +98,7 @@ export function RollsStep({ control, rolls, removeRoll, calculateResult }: Green
                     />
                 ))}
                 {range(rolls.length, MEASUREMENT_PUTT_COUNT).map((rollIndex) => (
-                    <AwaitedRoll
+                    <PendingRoll
                         key={rollIndex}
                         number={rollIndex + 1}
                         isNext={isConnected && rollIndex === rolls.length}
@@ -110,7 +110,7 @@ export function RollsStep({ control, rolls, removeRoll, calculateResult }: Green
 }
 
 const styles = StyleSheet.create((theme) => ({
-    awaitedRoll: (isNext: boolean) => ({
+    pendingRoll: (isNext: boolean) => ({
         minHeight: 60,
         paddingHorizontal: theme.spacing.card,
         borderRadius: theme.radii.field,

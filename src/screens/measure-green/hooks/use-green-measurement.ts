@@ -14,7 +14,7 @@ import {
 import { decimalSchema } from '@/helpers/number-input';
 import { useAccount } from '@/hooks/use-account';
 import { useServices } from '@/hooks/use-services';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 const rollSchema = z.object({

@@ -6,17 +6,17 @@ import { SectionHeader } from '@/components/layout/section-header';
 import { Touchable } from '@/components/primitives/touchable';
 import { updatePlanItem } from '@/crud/plans';
 import type { Plan, PlanItem } from '@/domain';
-import { formatExercise } from '@/helpers/format-sessions';
+import { formatModeAndTarget } from '@/helpers/format-sessions';
 import { startPlanItem } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
 import { useLocalWrite } from '@/hooks/use-local-write';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 function OwnPlanItem({ item }: { item: PlanItem }) {
     const account = useAccount();
     const attemptWrite = useLocalWrite();
-    const drill = formatExercise(item, useUnits());
+    const drill = formatModeAndTarget(item, useUnits());
     const checkbox = (
         <Touchable
             role="checkbox"

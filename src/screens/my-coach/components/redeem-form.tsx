@@ -18,7 +18,7 @@ import { t } from '@/locale';
 
 const redeemSchema = z.object({ code: inviteCodeSchema });
 
-/** My Coach for a golfer without a coach. `children` follow the form. */
+/** The My Coach screen without an active link. `children` are rendered after the form. */
 export function RedeemForm({
     onRedeem,
     children,

@@ -8,7 +8,7 @@ export function useRedeemMutation(): UseMutationResult<CoachLink, Error, string>
     return useMutation({
         mutationFn: (code: string) => api.redeemInvite(code),
         onSuccess: (link) => queryClient.setQueryData(queries.coachLinks.queryKey, [link]),
-        // A link may exist all the same: made on another phone, or by a request that timed out.
+        // Another device, or a request that timed out, can have created a link.
         onError: () => void queryClient.invalidateQueries(queries.coachLinks),
     });
 }

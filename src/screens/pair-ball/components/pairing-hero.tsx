@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { BallIllustration } from '@/components/ball/ball-illustration';
 import { CenteredMessage } from '@/components/feedback/centered-message';
-import { EmptyState } from '@/components/feedback/empty-state';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import type { IconName } from '@/components/primitives/icons';
 import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { t } from '@/locale';
 
 import type { PairingStatus } from '../hooks/use-pairing';
 
-/** The statuses in which no ball can be listed. */
-const OBSTACLE_ICONS: Partial<Record<PairingStatus, IconName>> = {
+/** The statuses in which the ball list is empty. */
+const EMPTY_STATUS_ICONS: Partial<Record<PairingStatus, IconName>> = {
     permissionDenied: 'lock',
     bluetoothOff: 'bluetoothOff',
     unsupported: 'ban',
@@ -30,8 +30,9 @@ export function PairingHero({
     const isSmallScreen = useIsSmallScreen();
     const title = t(`pairing.${status}.title`);
     const message = t(`pairing.${status}.message`, { seconds: remainingSeconds });
-    const obstacleIcon = OBSTACLE_ICONS[status];
-    if (obstacleIcon) return <EmptyState icon={obstacleIcon} title={title} message={message} />;
+    const emptyStatusIcon = EMPTY_STATUS_ICONS[status];
+    if (emptyStatusIcon)
+        return <StatusPanel icon={emptyStatusIcon} title={title} message={message} />;
 
     return (
         <View style={styles.hero}>

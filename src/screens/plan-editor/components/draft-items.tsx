@@ -13,9 +13,9 @@ import { Touchable } from '@/components/primitives/touchable';
 import { MODE_ICONS } from '@/components/sessions/session-options';
 import { MAX_PLAN_ITEM_COUNT, type PlanItemCreate } from '@/domain';
 import { formatWeekdayDate } from '@/helpers/format-dates';
-import { formatExercise } from '@/helpers/format-sessions';
+import { formatModeAndTarget } from '@/helpers/format-sessions';
 import { joinDetails, joinPhrases } from '@/helpers/format-text';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import type { PlanDraft } from '../plan-schemas';
@@ -28,7 +28,7 @@ interface DraftItemCardProps {
 }
 
 function DraftItemCard({ item, onEdit, onRemove }: DraftItemCardProps) {
-    const drill = formatExercise(item, useUnits());
+    const drill = formatModeAndTarget(item, useUnits());
     const details = joinDetails(
         t('counts.rounds', { count: item.reps }),
         item.dueDate && t('plans.due', { day: formatWeekdayDate(item.dueDate) }),
@@ -60,7 +60,7 @@ function DraftItemCard({ item, onEdit, onRemove }: DraftItemCardProps) {
 export function DraftItems({ control }: { control: Control<PlanDraft> }) {
     const { field, fieldState } = useController({ control, name: 'items' });
     const { value: items, onChange: setItems } = field;
-    // The index after the last item stands for a new item.
+    // An `editedIndex` equal to `items.length` appends a new item.
     const [editedIndex, setEditedIndex] = useState<number | null>(null);
 
     function storeItem(itemIndex: number, item: PlanItemCreate): void {

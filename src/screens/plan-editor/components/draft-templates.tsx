@@ -48,7 +48,6 @@ function CopyPlanCard({ plans, onSelect }: { plans: Plan[]; onSelect(plan: Plan)
     );
 }
 
-/** Ways to fill an empty plan: the student's recent advice, or another plan. */
 export function DraftTemplates({
     student,
     onSelect,

@@ -15,7 +15,7 @@ import {
     PLAN_REPS_RANGE,
     type PlanItemCreate,
 } from '@/domain';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { createItemFormSchema } from '../plan-schemas';

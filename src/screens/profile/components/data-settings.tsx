@@ -15,7 +15,7 @@ function useSyncSummary(): string {
     return t(syncErrorCode ? 'sync.offline' : 'sync.upToDate');
 }
 
-/** Returns why there is nothing whole to export, or undefined. */
+/** Returns the text that explains a disabled export, or undefined if the export is enabled. */
 function getExportBlocker(sessionCount: number, isHistoryComplete: boolean): string | undefined {
     if (!isHistoryComplete) return t('profile.stillRestoring');
     return sessionCount === 0 ? t('profile.nothingToExport') : undefined;

@@ -9,7 +9,7 @@ import { useAccount } from '@/hooks/use-account';
 import { useAppearance } from '@/hooks/use-appearance';
 import { useLocalWrite } from '@/hooks/use-local-write';
 import { useAppStores } from '@/hooks/use-services';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { useVoiceSetting } from '@/hooks/use-voice-setting';
 import { t } from '@/locale';
 import { appearanceSchema } from '@/storage/local-records';

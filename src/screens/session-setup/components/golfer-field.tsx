@@ -8,13 +8,13 @@ import { Text } from '@/components/primitives/text';
 import { sortByName } from '@/helpers/names';
 import { useStudentsQuery } from '@/hooks/use-coaching';
 import { useSheet } from '@/hooks/use-sheet';
-import { useUser } from '@/hooks/use-user';
+import { useSignedInUser } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import type { SetupControl } from '../setup-schema';
 
 export function GolferField({ control }: { control: SetupControl }) {
-    const coach = useUser();
+    const coach = useSignedInUser();
     const students = useStudentsQuery().data ?? [];
     const { value: student, onChange } = useController({ control, name: 'student' }).field;
     const { isOpen, openSheet, closeSheet } = useSheet();

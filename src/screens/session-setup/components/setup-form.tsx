@@ -12,7 +12,7 @@ import { SURFACE_OPTIONS } from '@/components/sessions/session-options';
 import { formatRounds } from '@/helpers/format-plans';
 import { joinDetails } from '@/helpers/format-text';
 import { useBall } from '@/hooks/use-ball';
-import { useUser } from '@/hooks/use-user';
+import { useSignedInUser } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
 import { GolferField } from './golfer-field';
@@ -21,7 +21,7 @@ import { NumbersCard } from './numbers-card';
 import { useSetupForm } from '../hooks/use-setup-form';
 
 export function SetupForm() {
-    const { role } = useUser();
+    const { role } = useSignedInUser();
     const { isConnected } = useBall();
     const { control, planItem, submitForm } = useSetupForm();
     const surfaceField = useController({ control, name: 'surface' }).field;

@@ -13,7 +13,7 @@ import { parseDecimal } from '@/helpers/number-input';
 import { useAccount } from '@/hooks/use-account';
 import { useLocalWrite } from '@/hooks/use-local-write';
 import { usePlans } from '@/hooks/use-plans';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 
 import { createSetupSchema, type SetupControl } from '../setup-schema';
 import { useSetupPrefill } from './use-setup-prefill';
@@ -60,12 +60,12 @@ export function useSetupForm(): SetupForm {
         control,
         name: ['student', 'mode', 'targetDistanceM'],
     });
-    const isAsPrefilled =
+    const matchesPrefill =
         student === null &&
         mode === prefill.mode &&
         (mode !== 'distance' || parseDecimal(target) === prefilledTarget);
     const planItems = listOpenPlanItems(usePlans());
-    const planItem = isAsPrefilled
+    const planItem = matchesPrefill
         ? planItems.find(({ id }) => id === prefill.planItemId)
         : undefined;
 

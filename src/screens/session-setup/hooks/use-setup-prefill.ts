@@ -5,7 +5,7 @@ import { SESSION_MODES, TARGET_RANGES } from '@/domain';
 
 const { min, max } = TARGET_RANGES.metric;
 
-/** A link can carry anything, so a value that is not valid is dropped. */
+/** Deep-link parameters are untrusted: an invalid value falls back to its default. */
 const prefillSchema = z.object({
     mode: z.enum(SESSION_MODES).catch('free'),
     targetDistanceM: z.coerce.number().min(min).max(max).nullable().catch(null),

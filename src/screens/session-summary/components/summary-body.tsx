@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { EmptyState } from '@/components/feedback/empty-state';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import { PersonTag } from '@/components/sessions/person-tag';
 import { SessionReport } from '@/components/sessions/session-report';
-import { type Exercise, type Putt, type Session, summarizeSession } from '@/domain';
+import { type ModeAndTarget, type Putt, type Session, summarizeSession } from '@/domain';
 import { useStudentSessionsQuery } from '@/hooks/use-coaching';
 import { useSessions } from '@/hooks/use-sessions';
 import { t } from '@/locale';
@@ -12,7 +12,7 @@ import type { ActiveSession } from '@/storage/local-records';
 interface SummaryBodyProps {
     session: ActiveSession;
     putts: readonly Putt[];
-    onOpenDrill(exercise: Exercise): void;
+    onOpenDrill(drill: ModeAndTarget): void;
 }
 
 function UnsavedReport({
@@ -48,7 +48,7 @@ export function SummaryBody(props: SummaryBodyProps) {
     const { studentName } = props.session;
     if (props.putts.every((putt) => putt.excluded)) {
         return (
-            <EmptyState
+            <StatusPanel
                 icon="flag"
                 title={t('summary.noPuttsTitle')}
                 message={t('summary.noPuttsMessage')}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { removeActiveSession, saveActiveSession } from '@/crud/sessions';
-import type { Exercise } from '@/domain';
+import type { ModeAndTarget } from '@/domain';
 import { openSessionSetup } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
 import { useLocalWrite } from '@/hooks/use-local-write';
@@ -9,7 +9,7 @@ import type { ActiveSession } from '@/storage/local-records';
 
 interface SessionActions {
     /** Opens Session Setup with `nextDrill` after saving, for the same golfer. */
-    saveSession(nextDrill?: Exercise): void;
+    saveSession(nextDrill?: ModeAndTarget): void;
     discardSession(): void;
 }
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { EmptyState } from '@/components/feedback/empty-state';
 import { QueryPlaceholder } from '@/components/feedback/query-placeholder';
+import { StatusPanel } from '@/components/feedback/status-panel';
 import { DateFilter } from '@/components/history/date-filter';
 import { ModeFilter } from '@/components/history/mode-filter';
 import { SessionList } from '@/components/history/session-list';
@@ -12,7 +12,7 @@ import { t } from '@/locale';
 
 function NoSessions() {
     return (
-        <EmptyState
+        <StatusPanel
             icon="history"
             isPositive
             title={t('history.emptyTitle')}

@@ -71,7 +71,7 @@ export function InviteButton() {
     const { api, queries, queryClient } = useAccount();
     const inviteMutation = useMutation({ mutationFn: () => api.createInvite() });
 
-    // A student standing beside the coach has often entered the code by now.
+    // Refetches the students, because the code can have been redeemed while the sheet was open.
     function closeInvite(): void {
         inviteMutation.reset();
         void queryClient.invalidateQueries(queries.students);

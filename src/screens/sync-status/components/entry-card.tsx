@@ -6,12 +6,12 @@ import { Fill, Row } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
 import { formatErrorCode } from '@/helpers/error-message';
 import { formatDateAndTime } from '@/helpers/format-dates';
-import { formatExercise } from '@/helpers/format-sessions';
+import { formatModeAndTarget } from '@/helpers/format-sessions';
 import { joinDetails } from '@/helpers/format-text';
 import { useAccount } from '@/hooks/use-account';
 import { useLocalWrite } from '@/hooks/use-local-write';
 import { useSheet } from '@/hooks/use-sheet';
-import { useUnits } from '@/hooks/use-user';
+import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 import type { QueueEntry } from '@/storage/queue-entry';
 
@@ -23,7 +23,7 @@ function EntryDescription({ entry }: { entry: QueueEntry }) {
     const { payload: session, studentName } = entry;
     return (
         <>
-            <Text variant="rowTitle">{formatExercise(session, units)}</Text>
+            <Text variant="rowTitle">{formatModeAndTarget(session, units)}</Text>
             <Text variant="caption" color="textSecondary">
                 {joinDetails(
                     formatDateAndTime(session.startedAt),

@@ -6,20 +6,20 @@ import { CenteredMessage, type MessageProps } from './centered-message';
 import { IconBadge } from '../primitives/badge';
 import type { IconName } from '../primitives/icons';
 
-export interface EmptyStateProps extends MessageProps {
+export interface StatusPanelProps extends MessageProps {
     icon: IconName;
-    /** Gives the icon the accent, for a success or an invitation to begin. */
+    /** Renders `icon` in the accent colour. */
     isPositive?: boolean;
 }
 
-/** `children` are the actions that lead on. */
-export function EmptyState({
+/** `children` are action buttons, rendered below `message`. */
+export function StatusPanel({
     icon,
     title,
     message,
     isPositive = false,
     children,
-}: PropsWithChildren<EmptyStateProps>) {
+}: PropsWithChildren<StatusPanelProps>) {
     return (
         <View style={styles.container}>
             <View style={styles.halo(isPositive)}>

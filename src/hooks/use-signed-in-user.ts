@@ -6,7 +6,7 @@ import { applyProfileChanges } from '@/sync/apply-changes';
 
 import { useAccount } from './use-account';
 
-export function useUser(): User {
+export function useSignedInUser(): User {
     const { storage } = useAccount();
     const storedUser = useStore(storage.user.store);
     return useStore(
@@ -16,5 +16,5 @@ export function useUser(): User {
 }
 
 export function useUnits(): Units {
-    return useUser().units;
+    return useSignedInUser().units;
 }
