@@ -18,7 +18,7 @@ def test_codes_have_six_unambiguous_characters(coach_client):
     assert all(re.fullmatch("[2-9A-HJKMNP-Z]{6}", code) for code in codes)
 
 
-def test_colliding_code_is_generated_again(coach_client, monkeypatch):
+def test_colliding_code_is_regenerated(coach_client, monkeypatch):
     characters = iter("A" * 12 + "B" * 6)
     monkeypatch.setattr("secrets.choice", lambda _alphabet: next(characters))
 

@@ -1,4 +1,4 @@
-"""Every operation of the API, aimed at one golfer's records by each kind of caller."""
+"""Every operation of the API, called on one golfer's records by each kind of caller."""
 
 from typing import NamedTuple
 

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.api import post_login, post_sign_up
-from tests.support.database import execute_sql
+from tests.support.database import dump_database, execute_sql
 from tests.support.payloads import PASSWORD, build_sign_up
 from tests.support.server_process import build_auth_headers, run_server
 
@@ -51,3 +51,14 @@ def test_server_log_contains_no_credentials(database_path):
     assert "INSERT INTO users" in log_text
     credentials = [PASSWORD, account["token"], "$argon2id$", "@example.com"]
     assert [credential for credential in credentials if credential in log_text] == []
+
+
+def test_password_is_stored_only_as_argon2id_hash(golfer_client, database_path):
+    database_dump = dump_database(database_path)
+
+    assert "$argon2id$" in database_dump
+    assert PASSWORD not in database_dump
+
+
+def test_token_is_not_stored_in_plain_text(golfer_client, database_path):
+    assert golfer_client.token not in dump_database(database_path)

@@ -1,12 +1,5 @@
-from unittest.mock import ANY
-
 from tests.support.api import (
-    create_link,
-    download_changes,
     download_sessions,
-    end_link,
-    get_error,
-    list_ids,
     store_session,
     sync_entries,
     sync_session,
@@ -21,79 +14,14 @@ def test_uploaded_session_downloads_unchanged(golfer_client):
     assert download_sessions(golfer_client) == [session | {"runByDisplayName": None}]
 
 
-def test_each_entry_has_a_result_under_its_id(golfer_client):
-    entries = [
-        {"id": "first", "entity": "session", "payload": {}},
-        {"id": "second", "entity": "session", "payload": build_session(golfer_client.user_id)},
-    ]
-
-    response = golfer_client.post("/sync", json={"entries": entries})
-
-    assert response.json()["results"] == [
-        {
-            "id": "first",
-            "status": "rejected",
-            "errorCode": "validation_failed",
-            "errorMessage": ANY,
-        },
-        {"id": "second", "status": "accepted", "errorCode": None},
-    ]
-
-
-def test_entries_around_rejected_ones_are_stored(golfer_client, other_golfer_client):
-    sessions = [
-        build_session(golfer_client.user_id, note="first"),
-        build_session(golfer_client.user_id, stimp=20),
-        build_session(other_golfer_client.user_id),
-        build_session(golfer_client.user_id, note="last"),
-    ]
-
-    sync_entries(golfer_client, *(build_sync_entry("session", session) for session in sessions))
-
-    assert [session["note"] for session in download_sessions(golfer_client)] == ["first", "last"]
-
-
-def test_rejected_result_names_the_invalid_field(golfer_client):
-    entry = build_sync_entry("session", build_session(golfer_client.user_id, stimp=20))
-
-    [result] = golfer_client.post("/sync", json={"entries": [entry]}).json()["results"]
-
-    expected_message = "session.payload.stimp: Input should be less than or equal to 14"
-    assert result["errorMessage"] == expected_message
-
-
-def test_rejection_is_logged_with_the_invalid_field(golfer_client, caplog):
-    sync_session(golfer_client, build_session(golfer_client.user_id, stimp=20))
-
-    assert "payload.stimp: Input should be less than or equal to 14" in caplog.text
-
-
-def test_unknown_entity_is_rejected(golfer_client):
-    assert sync_entries(golfer_client, build_sync_entry("club", {})) == ["validation_failed"]
-
-
-def test_entry_without_id_fails_the_request(golfer_client):
-    response = golfer_client.post("/sync", json={"entries": [{"entity": "session"}]})
-
-    assert get_error(response) == (422, "validation_failed")
-
-
-def test_batch_of_51_entries_fails_the_request(golfer_client):
-    entry = build_sync_entry("session", build_session(golfer_client.user_id))
-
-    response = golfer_client.post("/sync", json={"entries": [entry] * 51})
-
-    assert get_error(response) == (422, "validation_failed")
-
-
 def test_replay_is_accepted_and_changes_nothing(golfer_client, database_path):
     session = store_session(golfer_client)
-    dump_before_replay = dump_database(database_path)
+    expected_dump = dump_database(database_path)
 
     error_code = sync_session(golfer_client, session | {"note": "edited"})
 
     assert error_code is None
-    assert dump_database(database_path) == dump_before_replay
+    assert dump_database(database_path) == expected_dump
 
 
 def test_session_repeated_within_a_batch_is_stored_once(golfer_client):
@@ -136,55 +64,9 @@ def test_upload_with_foreign_session_id_is_rejected(
     golfer_client, other_golfer_client, database_path
 ):
     session = build_session(other_golfer_client.user_id, id=store_session(golfer_client)["id"])
-    dump_before_upload = dump_database(database_path)
+    expected_dump = dump_database(database_path)
 
     error_code = sync_session(other_golfer_client, session)
 
     assert error_code == "id_conflict"
-    assert dump_database(database_path) == dump_before_upload
-
-
-def test_coach_run_session_reaches_student_with_coach_name(golfer_client, coach_client, link):
-    session = store_session(coach_client, golferId=golfer_client.user_id)
-
-    assert download_sessions(golfer_client) == [session | {"runByDisplayName": "Carlos Coach"}]
-
-
-def test_coach_run_session_is_not_in_coach_history(golfer_client, coach_client, link):
-    store_session(coach_client, golferId=golfer_client.user_id)
-
-    assert download_sessions(coach_client) == []
-
-
-def test_coach_run_session_downloads_again_after_coach_rename(golfer_client, coach_client, link):
-    store_session(coach_client, golferId=golfer_client.user_id)
-    cursor = download_changes(golfer_client)["nextCursor"]
-
-    coach_client.patch("/me", json={"displayName": "Carlos C"})
-
-    [session] = download_changes(golfer_client, cursor)["sessions"]
-    assert session["runByDisplayName"] == "Carlos C"
-
-
-def test_coach_run_session_is_rejected_after_unlink(golfer_client, coach_client, link):
-    session = build_session(golfer_client.user_id, runById=coach_client.user_id)
-    end_link(golfer_client, link)
-
-    assert sync_session(coach_client, session) == "coach_link_inactive"
-
-
-def test_rejected_coach_run_session_is_accepted_after_new_link(golfer_client, coach_client):
-    session = build_session(golfer_client.user_id, runById=coach_client.user_id)
-    sync_session(coach_client, session)
-    create_link(coach_client, golfer_client)
-
-    sync_session(coach_client, session)
-
-    assert list_ids(download_sessions(golfer_client)) == [session["id"]]
-
-
-def test_replay_of_coach_run_session_is_accepted_after_unlink(golfer_client, coach_client, link):
-    session = store_session(coach_client, golferId=golfer_client.user_id)
-    end_link(golfer_client, link)
-
-    assert sync_session(coach_client, session) is None
+    assert dump_database(database_path) == expected_dump

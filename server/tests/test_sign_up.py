@@ -3,8 +3,6 @@ from unittest.mock import ANY
 import pytest
 
 from tests.support.api import get_error, post_sign_up, sign_up_user
-from tests.support.database import dump_database
-from tests.support.payloads import PASSWORD
 
 
 def test_sign_up_returns_token_and_user(client):
@@ -71,14 +69,3 @@ def test_sign_up_rejects_taken_email_in_another_case(client, golfer_client):
     response = post_sign_up(client, email="GOLFER@example.com")
 
     assert get_error(response) == (409, "email_taken")
-
-
-def test_password_is_stored_only_as_argon2id_hash(golfer_client, database_path):
-    database_dump = dump_database(database_path)
-
-    assert "$argon2id$" in database_dump
-    assert PASSWORD not in database_dump
-
-
-def test_token_is_not_stored_in_plain_text(golfer_client, database_path):
-    assert golfer_client.token not in dump_database(database_path)

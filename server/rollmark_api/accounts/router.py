@@ -80,7 +80,7 @@ def delete_account(caller: CallerDep, database: DatabaseDep) -> None:
 def change_password(
     body: PasswordChange, caller: CallerDep, database: DatabaseDep, limiters: LimitersDep
 ) -> None:
-    """Revokes the caller's other tokens. Answers 403 `wrong_password` for a wrong one."""
+    """Revokes the caller's other tokens. A wrong `currentPassword` gets 403 `wrong_password`."""
     with database.begin_read() as db_session:
         user = require_user(db_session, caller.user_id)
     with limiters.password_failures.limit_attempt(caller.user_id):

@@ -36,7 +36,7 @@ NEWEST_SESSION_FIRST = (PracticeSession.started_at.desc(), PracticeSession.id.de
 
 def load_summaries(db_session: DatabaseSession, session_ids: Sequence[str]) -> list[Session]:
     """Return the sessions in the order of `session_ids`. The caller checks permissions."""
-    is_running_coach = and_(
+    is_run_by_coach = and_(
         User.id == PracticeSession.run_by_id, User.id != PracticeSession.golfer_id
     )
     rows = db_session.execute(
@@ -45,7 +45,7 @@ def load_summaries(db_session: DatabaseSession, session_ids: Sequence[str]) -> l
             literal("saved").label("status"),
             User.display_name.label("run_by_display_name"),
         )
-        .outerjoin(User, is_running_coach)
+        .outerjoin(User, is_run_by_coach)
         .where(PracticeSession.id.in_(session_ids))
     )
     summaries_by_id = {row.id: Session.model_validate(row._asdict()) for row in rows}
@@ -79,14 +79,14 @@ def list_session_changes(
 ) -> SessionChangesPage:
     golfer = require_user(db_session, golfer_id)
     cursor_revision = decode_revision_cursor(cursor, golfer.sync_generation)
-    stored = select(
+    session_query = select(
         PracticeSession.revision, PracticeSession.id, literal(False).label("is_deleted")
     ).where(PracticeSession.golfer_id == golfer_id, PracticeSession.revision > cursor_revision)
-    deleted = select(SessionTombstone.revision, SessionTombstone.session_id, literal(True)).where(
-        SessionTombstone.golfer_id == golfer_id, SessionTombstone.revision > cursor_revision
-    )
-    query = union_all(stored, deleted).order_by("revision").limit(CHANGES_PAGE_SIZE + 1)
-    rows = db_session.execute(query).all()
+    tombstone_query = select(
+        SessionTombstone.revision, SessionTombstone.session_id, literal(True)
+    ).where(SessionTombstone.golfer_id == golfer_id, SessionTombstone.revision > cursor_revision)
+    query = union_all(session_query, tombstone_query).order_by("revision")
+    rows = db_session.execute(query.limit(CHANGES_PAGE_SIZE + 1)).all()
     changes = rows[:CHANGES_PAGE_SIZE]
 
     stored_ids = [change.id for change in changes if not change.is_deleted]
