@@ -55,8 +55,9 @@ function describePutt(puttInSession: PuttInSession, units: Units): string {
     if (session.mode === 'consistency') return describePace(puttInSession, units);
 
     const startLine = describeStartLine(putt.startLineDeg);
-    if (putt.score === null)
+    if (putt.score === null) {
         return joinPhrases(describeDistance(putt.estDistanceM, units), startLine);
+    }
 
     const trainedValue =
         session.targetDistanceM === null

@@ -39,8 +39,9 @@ export function useSessionFeedback(): void {
         (status: ConnectionStatus, previousStatus: ConnectionStatus) => {
             if (status === previousStatus || !storage.activeSession.getValue()) return;
             if (status === 'connected') playFeedback('success', t('speech.ballConnected'));
-            if (previousStatus === 'connected')
+            if (previousStatus === 'connected') {
                 playFeedback('warning', t('speech.ballDisconnected'));
+            }
         },
     );
 

@@ -35,8 +35,9 @@ async function checkEveryKillPoint<Fixture extends { phone: TestPhone }>(
         displayedPuttCountAtKill ?? activePutts.getItems().length,
     );
 
-    if (displayedPuttCountAtKill !== undefined)
+    if (displayedPuttCountAtKill !== undefined) {
         return checkEveryKillPoint(scenario, writeCount + 1);
+    }
     expect(writeCount).toBeGreaterThan(0);
 }
 

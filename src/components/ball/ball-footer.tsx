@@ -1,7 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Button } from '@/components/buttons/button';
 import { joinDetails } from '@/helpers/format-text';
 import { openPairBall } from '@/helpers/navigation';
 import { useBall } from '@/hooks/use-ball';
@@ -9,6 +8,7 @@ import { t } from '@/locale';
 
 import { BallStatusIcon } from './ball-status-icon';
 import { formatBallStatus } from './format-ball-status';
+import { Button } from '../buttons/button';
 import { Row } from '../primitives/row';
 import { Text } from '../primitives/text';
 

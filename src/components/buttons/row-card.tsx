@@ -1,9 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Chevron } from '@/components/primitives/chevron';
-
 import { TouchableCard } from '../primitives/card';
+import { Chevron } from '../primitives/chevron';
 import { Fill } from '../primitives/row';
 import type { TouchableProps } from '../primitives/touchable';
 

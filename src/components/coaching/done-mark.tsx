@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Icon } from '@/components/primitives/icon';
+import { Icon } from '../primitives/icon';
 
 export function DoneMark({ isDone }: { isDone: boolean }) {
     return (

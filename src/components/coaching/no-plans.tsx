@@ -1,5 +1,6 @@
-import { StatusPanel } from '@/components/feedback/status-panel';
 import { t } from '@/locale';
+
+import { StatusPanel } from '../feedback/status-panel';
 
 export function NoPlans({ message }: { message: string }) {
     return (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Text } from '@/components/primitives/text';
+import { Text } from '../primitives/text';
 
 export interface MessageProps {
     title: string;

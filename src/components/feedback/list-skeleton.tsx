@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Card } from '@/components/primitives/card';
-import { Fill, Row } from '@/components/primitives/row';
 import { t } from '@/locale';
+
+import { Card } from '../primitives/card';
+import { Fill, Row } from '../primitives/row';
 
 const SKELETON_ROW_OPACITIES = [1, 0.7, 0.4];
 

@@ -31,8 +31,9 @@ function getStatusLine(
     session: Session,
     queueEntry: QueueEntry | undefined,
 ): { text: string; color: ColorName; icon?: IconName } {
-    if (queueEntry?.errorCode)
+    if (queueEntry?.errorCode) {
         return { text: t('sync.failed'), color: 'error', icon: 'cloudAlert' };
+    }
     if (queueEntry) return { text: t('sync.pending'), color: 'warning', icon: 'cloudOff' };
 
     const puttCount = t('counts.putts', { count: session.puttCount });

@@ -35,8 +35,9 @@ export function CardList<Item>({ data, emptyState, onRefresh, ...listProps }: Ca
             tintColor={colors.textSecondary}
         />
     );
-    if (data.length === 0)
+    if (data.length === 0) {
         return <ScrollBody refreshControl={refreshControl}>{emptyState}</ScrollBody>;
+    }
     return (
         <VirtualList
             {...listProps}

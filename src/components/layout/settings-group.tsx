@@ -2,11 +2,11 @@ import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'reac
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Chevron } from '@/components/primitives/chevron';
 import { joinPhrases } from '@/helpers/format-text';
 import type { ColorName } from '@/theme/colors';
 
 import { Card } from '../primitives/card';
+import { Chevron } from '../primitives/chevron';
 import { Divider } from '../primitives/divider';
 import { Icon } from '../primitives/icon';
 import type { IconName } from '../primitives/icons';

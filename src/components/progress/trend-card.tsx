@@ -22,10 +22,22 @@ interface ChangePillProps {
 function ChangePill({ metric, firstValue, value }: ChangePillProps) {
     const firstValueText = formatTrendValue(metric, firstValue);
     const title = t('progress.change', { value: firstValueText });
-    if (firstValueText === formatTrendValue(metric, value))
+    if (firstValueText === formatTrendValue(metric, value)) {
         return <Pill title={t('progress.noChange')} />;
+    }
     if (value < firstValue) return <Pill title={title} icon="trendingDown" color="accentText" />;
     return <Pill title={title} icon="trendingUp" color="warning" />;
+}
+
+function EmptyTrendCard({ metric }: { metric: TrendMetric }) {
+    return (
+        <Card style={styles.card}>
+            <Text variant="caption" color="textSecondary">
+                {t(`statistics.${metric}`)}
+            </Text>
+            <Text>{t(`progress.noValues.${metric}`)}</Text>
+        </Card>
+    );
 }
 
 interface TrendCardProps {
@@ -43,16 +55,7 @@ export function TrendCard({ metric, points, today }: TrendCardProps) {
     const firstWeek = weeks[0];
     const lastWeek = weeks.at(-1);
 
-    if (!firstWeek || !lastWeek) {
-        return (
-            <Card style={styles.card}>
-                <Text variant="caption" color="textSecondary">
-                    {title}
-                </Text>
-                <Text>{t(`progress.noValues.${metric}`)}</Text>
-            </Card>
-        );
-    }
+    if (!firstWeek || !lastWeek) return <EmptyTrendCard metric={metric} />;
 
     const displayedWeek = weeks.find((week) => week.weekStart === selectedWeekStart) ?? lastWeek;
     const summary = t('progress.chartSummary', {

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Button } from '@/components/buttons/button';
-import type { ButtonVariant } from '@/components/buttons/button-colors';
 import { ADVICE_DRILL_MODES, type AdviceCode, type ModeAndTarget } from '@/domain';
 import type { AdvisedSession } from '@/helpers/explain-advice';
 import { t } from '@/locale';
+
+import { Button } from '../buttons/button';
+import type { ButtonVariant } from '../buttons/button-colors';
 
 export interface DrillAction {
     /** The default title is `drillName`. */

@@ -1,7 +1,8 @@
-import type { LabelledQuantity } from '@/components/primitives/figure';
 import { getTrendValue, type SessionStatistics, TREND_METRICS } from '@/domain';
 import { formatTrendValue } from '@/helpers/format-sessions';
 import { t } from '@/locale';
+
+import type { LabelledQuantity } from '../primitives/figure';
 
 /** Omits each metric that is undefined for `session`. */
 export function listTrendFigures(session: SessionStatistics): LabelledQuantity[] {

@@ -23,6 +23,19 @@ const passwordChangeSchema = z.object({
     newPassword: newPasswordSchema,
 });
 
+function PasswordChanged() {
+    return (
+        <MessageScreen
+            icon="circleCheck"
+            isPositive
+            title={t('profile.passwordChangedTitle')}
+            message={t('profile.passwordChangedMessage')}
+            actionTitle={t('actions.done')}
+            onAction={goBack}
+        />
+    );
+}
+
 export function ChangePasswordScreen() {
     const { api } = useAccount();
     const passwordMutation = useMutation({
@@ -41,18 +54,7 @@ export function ChangePasswordScreen() {
         }),
     );
 
-    if (passwordMutation.isSuccess) {
-        return (
-            <MessageScreen
-                icon="circleCheck"
-                isPositive
-                title={t('profile.passwordChangedTitle')}
-                message={t('profile.passwordChangedMessage')}
-                actionTitle={t('actions.done')}
-                onAction={goBack}
-            />
-        );
-    }
+    if (passwordMutation.isSuccess) return <PasswordChanged />;
     return (
         <StackScreen
             title={t('profile.changePassword')}

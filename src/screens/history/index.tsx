@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import { Button } from '@/components/buttons/button';
 import { ListSkeleton } from '@/components/feedback/list-skeleton';
-import { StatusPanel } from '@/components/feedback/status-panel';
 import { RestoreBanner } from '@/components/feedback/sync-banners';
 import { DateFilter } from '@/components/history/date-filter';
 import { ModeFilter } from '@/components/history/mode-filter';
+import { NoSessions } from '@/components/history/no-sessions';
 import { SessionList } from '@/components/history/session-list';
 import { TabScreen } from '@/components/layout/tab-screen';
 import { Toolbar } from '@/components/layout/toolbar';
@@ -16,20 +16,15 @@ import { useAccount } from '@/hooks/use-account';
 import { useIsHistoryComplete, useSessions } from '@/hooks/use-sessions';
 import { t } from '@/locale';
 
-function NoSessions() {
+function NoOwnSessions() {
     return (
-        <StatusPanel
-            icon="history"
-            isPositive
-            title={t('history.emptyTitle')}
-            message={t('history.emptyMessage')}
-        >
+        <NoSessions message={t('history.emptyMessage')}>
             <Button
                 title={t('history.startPractice')}
                 isCompact
                 onPress={() => openSessionSetup({ mode: 'free' })}
             />
-        </StatusPanel>
+        </NoSessions>
     );
 }
 
@@ -54,7 +49,7 @@ export function HistoryScreen() {
             <SessionList
                 sessions={sessions}
                 filter={filter}
-                emptyState={isHistoryComplete ? <NoSessions /> : <ListSkeleton />}
+                emptyState={isHistoryComplete ? <NoOwnSessions /> : <ListSkeleton />}
                 onClearFilter={() => setFilter({})}
                 onOpenSession={(sessionId) => router.navigate(`/sessions/${sessionId}`)}
                 onRefresh={() => syncWorker.requestSync()}

@@ -7,8 +7,9 @@ export function formatToggleTitle(putt: Putt): string {
 }
 
 export function formatLiveTitle({ mode, targetDistanceM }: ModeAndTarget, units: Units): string {
-    if (targetDistanceM !== null)
+    if (targetDistanceM !== null) {
         return t('live.target', { target: formatTarget(targetDistanceM, units) });
+    }
     if (mode === 'startLine') return t('live.target', { target: `±${ON_LINE_LIMIT_DEG}°` });
     return t(mode === 'consistency' ? 'live.samePace' : 'modes.free');
 }

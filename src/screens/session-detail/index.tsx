@@ -19,8 +19,9 @@ import { SessionActions } from './components/session-actions';
 function SyncBanner({ sessionId }: { sessionId: string }) {
     const queueEntry = useSessionQueueEntry(sessionId);
     if (!queueEntry) return null;
-    if (queueEntry.errorCode)
+    if (queueEntry.errorCode) {
         return <SyncFailedBanner message={formatErrorCode(queueEntry.errorCode)} />;
+    }
     return <SyncPendingBanner message={t('sync.pendingSession')} />;
 }
 

@@ -14,17 +14,30 @@ import { useLocalWrite } from '@/hooks/use-local-write';
 import { useSheet } from '@/hooks/use-sheet';
 import { t } from '@/locale';
 
-export function BallDetails({ ball }: { ball: Ball }) {
+function ForgetBallSheet({ name, onClose }: { name: string; onClose(): void }) {
     const account = useAccount();
     const attemptWrite = useLocalWrite();
-    const { status, isConnected, batteryPct } = useBall();
-    const isSmallScreen = useIsSmallScreen();
-    const forgetSheet = useSheet();
 
     function confirmForget(): void {
         account.ballConnection.disconnectBall();
         attemptWrite(() => forgetBall(account));
     }
+
+    return (
+        <ConfirmSheet
+            title={t('ball.forgetTitle', { name })}
+            message={t('ball.forgetMessage')}
+            confirmTitle={t('ball.forgetConfirm')}
+            onConfirm={confirmForget}
+            onClose={onClose}
+        />
+    );
+}
+
+export function BallDetails({ ball }: { ball: Ball }) {
+    const { status, isConnected, batteryPct } = useBall();
+    const isSmallScreen = useIsSmallScreen();
+    const forgetSheet = useSheet();
 
     return (
         <>
@@ -64,13 +77,7 @@ export function BallDetails({ ball }: { ball: Ball }) {
                 />
             </SettingsGroup>
             {forgetSheet.isOpen && (
-                <ConfirmSheet
-                    title={t('ball.forgetTitle', { name: ball.name })}
-                    message={t('ball.forgetMessage')}
-                    confirmTitle={t('ball.forgetConfirm')}
-                    onConfirm={confirmForget}
-                    onClose={forgetSheet.closeSheet}
-                />
+                <ForgetBallSheet name={ball.name} onClose={forgetSheet.closeSheet} />
             )}
         </>
     );

@@ -31,8 +31,9 @@ export function PairingHero({
     const title = t(`pairing.${status}.title`);
     const message = t(`pairing.${status}.message`, { seconds: remainingSeconds });
     const emptyStatusIcon = EMPTY_STATUS_ICONS[status];
-    if (emptyStatusIcon)
+    if (emptyStatusIcon) {
         return <StatusPanel icon={emptyStatusIcon} title={title} message={message} />;
+    }
 
     return (
         <View style={styles.hero}>

@@ -20,8 +20,9 @@ export function useCreatePlan(golferId: string): (draft: PlanDraft) => Promise<P
     async function sendDraft(draft: PlanDraft): Promise<Plan> {
         const draftJson = JSON.stringify(draft);
         if (lastAttemptRef.current?.draftJson !== draftJson) {
-            if (lastAttemptRef.current)
+            if (lastAttemptRef.current) {
                 await ignoreNotFound(api.deletePlan(lastAttemptRef.current.planId));
+            }
             lastAttemptRef.current = { planId: createUuid(), draftJson };
         }
         return api.createPlan({ ...draft, id: lastAttemptRef.current.planId, golferId });

@@ -20,9 +20,26 @@ import { useSetupPrefill } from './use-setup-prefill';
 
 interface SetupForm {
     control: SetupControl;
-    /** The item that the session counts toward; none once its drill, target or golfer changes. */
     planItem: PlanItem | undefined;
     submitForm(): void;
+}
+
+/** Returns undefined once the form's `mode`, target or `student` differs from the plan item's. */
+function usePrefilledPlanItem(
+    control: SetupControl,
+    prefilledTarget: number,
+): PlanItem | undefined {
+    const prefill = useSetupPrefill();
+    const planItems = listOpenPlanItems(usePlans());
+    const [student, mode, target] = useWatch({
+        control,
+        name: ['student', 'mode', 'targetDistanceM'],
+    });
+    const matchesPrefill =
+        student === null &&
+        mode === prefill.mode &&
+        (mode !== 'distance' || parseDecimal(target) === prefilledTarget);
+    return matchesPrefill ? planItems.find(({ id }) => id === prefill.planItemId) : undefined;
 }
 
 export function useSetupForm(): SetupForm {
@@ -56,18 +73,7 @@ export function useSetupForm(): SetupForm {
         [setValue],
     );
 
-    const [student, mode, target] = useWatch({
-        control,
-        name: ['student', 'mode', 'targetDistanceM'],
-    });
-    const matchesPrefill =
-        student === null &&
-        mode === prefill.mode &&
-        (mode !== 'distance' || parseDecimal(target) === prefilledTarget);
-    const planItems = listOpenPlanItems(usePlans());
-    const planItem = matchesPrefill
-        ? planItems.find(({ id }) => id === prefill.planItemId)
-        : undefined;
+    const planItem = usePrefilledPlanItem(control, prefilledTarget);
 
     const submitForm = handleSubmit(({ student: golfer, ...setup }) => {
         const options = {

@@ -2,24 +2,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { QueryPlaceholder } from '@/components/feedback/query-placeholder';
-import { StatusPanel } from '@/components/feedback/status-panel';
 import { DateFilter } from '@/components/history/date-filter';
 import { ModeFilter } from '@/components/history/mode-filter';
+import { NoSessions } from '@/components/history/no-sessions';
 import { SessionList } from '@/components/history/session-list';
 import type { SessionFilter } from '@/domain';
 import { useStudentSessionsQuery } from '@/hooks/use-coaching';
 import { t } from '@/locale';
-
-function NoSessions() {
-    return (
-        <StatusPanel
-            icon="history"
-            isPositive
-            title={t('history.emptyTitle')}
-            message={t('student.noSessionsMessage')}
-        />
-    );
-}
 
 export function StudentHistory({ studentId }: { studentId: string }) {
     const sessionsQuery = useStudentSessionsQuery(studentId);
@@ -36,7 +25,7 @@ export function StudentHistory({ studentId }: { studentId: string }) {
             <SessionList
                 sessions={sessionsQuery.data}
                 filter={filter}
-                emptyState={<NoSessions />}
+                emptyState={<NoSessions message={t('student.noSessionsMessage')} />}
                 onClearFilter={() => setFilter({})}
                 onOpenSession={(sessionId) =>
                     router.navigate(`/students/${studentId}/sessions/${sessionId}`)

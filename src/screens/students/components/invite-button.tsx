@@ -15,8 +15,29 @@ import { useAccount } from '@/hooks/use-account';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/locale';
 
+function InviteCodeCard({ code, expiresAt }: Invite) {
+    return (
+        <Card color="accent" style={styles.card}>
+            <Text
+                testID="invite-code"
+                aria-label={[...code].join(' ')}
+                variant="headline"
+                color="onAccent"
+                allowFontScaling={false}
+                selectable
+                style={styles.code}
+            >
+                {code}
+            </Text>
+            <Text variant="caption" color="onAccent" isCentered>
+                {t('invite.expiry', { date: formatDateAndTime(expiresAt) })}
+            </Text>
+        </Card>
+    );
+}
+
 function InviteSheet({ invite, onClose }: { invite: Invite; onClose(): void }) {
-    const { code, expiresAt } = invite;
+    const { code } = invite;
     const { sharing } = useServices();
     const [isCopied, setIsCopied] = useState(false);
     const shareMutation = useMutation({
@@ -30,22 +51,7 @@ function InviteSheet({ invite, onClose }: { invite: Invite; onClose(): void }) {
 
     return (
         <Sheet title={t('invite.title')} onClose={onClose}>
-            <Card color="accent" style={styles.card}>
-                <Text
-                    testID="invite-code"
-                    aria-label={[...code].join(' ')}
-                    variant="headline"
-                    color="onAccent"
-                    allowFontScaling={false}
-                    selectable
-                    style={styles.code}
-                >
-                    {code}
-                </Text>
-                <Text variant="caption" color="onAccent" isCentered>
-                    {t('invite.expiry', { date: formatDateAndTime(expiresAt) })}
-                </Text>
-            </Card>
+            <InviteCodeCard {...invite} />
             <Text color="textSecondary">{t('invite.instructions')}</Text>
             <FieldError message={shareMutation.error && formatError(shareMutation.error)} />
             <Row>

@@ -17,8 +17,9 @@ import type { QueueEntry } from '@/storage/queue-entry';
 
 function EntryDescription({ entry }: { entry: QueueEntry }) {
     const units = useUnits();
-    if (entry.entity !== 'session')
+    if (entry.entity !== 'session') {
         return <Text variant="rowTitle">{t(`sync.changes.${entry.entity}`)}</Text>;
+    }
 
     const { payload: session, studentName } = entry;
     return (
