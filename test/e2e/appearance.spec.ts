@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { test } from '../browser/fixtures';
 
-const WHITE = 'rgb(255, 255, 255)';
-const NEAR_BLACK = 'rgb(10, 11, 10)';
+const DARK_THEME_TEXT = 'rgb(254, 255, 254)';
+const LIGHT_THEME_TEXT = 'rgb(11, 12, 11)';
 
 test.beforeEach(async ({ app, accounts }) => {
     await app.signIn(await accounts.createAccount());
@@ -13,13 +13,13 @@ test.beforeEach(async ({ app, accounts }) => {
 });
 
 test('the dark override applies on a light system', async ({ app }) => {
-    await expect(app.getControl('heading', 'Profile')).toHaveCSS('color', WHITE);
+    await expect(app.getControl('heading', 'Profile')).toHaveCSS('color', DARK_THEME_TEXT);
 });
 
 test('the override survives a restart', async ({ app }) => {
     await app.openLink('/');
 
-    await expect(app.getControl('heading', 'Home')).toHaveCSS('color', WHITE);
+    await expect(app.getControl('heading', 'Home')).toHaveCSS('color', DARK_THEME_TEXT);
 });
 
 test('choosing System returns to the system theme', async ({ app }) => {
@@ -27,5 +27,5 @@ test('choosing System returns to the system theme', async ({ app }) => {
 
     await app.selectOption('System');
 
-    await expect(app.getControl('heading', 'Profile')).toHaveCSS('color', NEAR_BLACK);
+    await expect(app.getControl('heading', 'Profile')).toHaveCSS('color', LIGHT_THEME_TEXT);
 });

@@ -52,6 +52,22 @@ test.describe('with two putts rolled', () => {
         await app.expectText('2 putts');
     });
 
+    test('putts that arrive during a layout on a slow phone are all listed', async ({ app }) => {
+        const cdpSession = await app.page.context().newCDPSession(app.page);
+        await cdpSession.send('Emulation.setCPUThrottlingRate', { rate: 3 });
+        await app.page.addStyleTag({
+            content:
+                '#root { animation: resize 1s infinite } @keyframes resize { to { height: 90% } }',
+        });
+
+        for (const puttCount of [3, 4, 5, 6]) {
+            await app.rollPutts([{}]);
+            await app.expectText(`${puttCount} putts`);
+        }
+
+        await expect(app.getControl('button', /^Putt 6/)).toBeVisible();
+    });
+
     test('the session keeps recording after a restart', async ({ app }) => {
         await app.openLink('/');
         await app.expectText('Connected · 82%');

@@ -22,6 +22,7 @@ export const practiceStrings = {
             consistency: 'Consistency drill',
         },
         rules: {
+            free: 'Putt as you like. Every stroke is measured, and nothing is scored.',
             distance:
                 'Roll 10 putts to one target. Each scores up to 10, less a point for every 2.5% long or short.',
             startLine:
@@ -88,6 +89,8 @@ export const practiceStrings = {
         samePace: 'Keep one pace',
         waitingTitle: 'Ready',
         waitingMessage: 'Roll your first putt',
+        pausedTitle: 'Paused',
+        pausedMessage: 'Strokes are ignored for now',
         levelGreenEstimate: 'Est. roll on a level green',
         onLine: 'On line',
         offLine: 'Off line',
@@ -118,13 +121,13 @@ export const practiceStrings = {
             },
             drillComplete: {
                 title: 'Drill complete',
-                message: 'See your summary, or replace a mishit.',
+                message: 'Your summary is ready.',
             },
             puttLimit: {
                 title: 'That is 200 putts',
-                message: 'This session is full. Save it to start another.',
+                message: 'This session is full.',
             },
-            paused: { title: 'Paused', message: 'Strokes are ignored until you resume.' },
+
             connecting: {
                 title: 'Ball disconnected',
                 message: 'Reconnecting. Your putts are safe.',

@@ -61,7 +61,7 @@ export function LivePuttingScreen() {
                 <LatestPuttCard session={session} />
             </AccentHeader>
             <Fill style={styles.body}>
-                <LiveNotices session={session} />
+                <LiveNotices mode={session.mode} />
                 <PuttList session={session} />
             </Fill>
         </ScreenFrame>

@@ -5,23 +5,43 @@ import { Divider } from '@/components/primitives/divider';
 import { Figure, QuantityText } from '@/components/primitives/figure';
 import { Fill, Row } from '@/components/primitives/row';
 import { Text } from '@/components/primitives/text';
-import type { ModeAndTarget } from '@/domain';
+import type { Putt, Units } from '@/domain';
+import type { Quantity } from '@/helpers/format-measurements';
 import { getPuttQuantities, PUTT_READINGS } from '@/helpers/format-sessions';
 import { NO_VALUE } from '@/helpers/format-text';
 import { useActivePutts } from '@/hooks/use-active-session';
 import { useIsSmallScreen } from '@/hooks/use-is-small-screen';
 import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
+import type { ActiveSession } from '@/storage/local-records';
 
 import { describeLeadReading, getLeadQuantity, LEAD_READINGS } from '../lead-reading';
 import { ScoreDisc } from './score-disc';
 
-export function LatestPuttCard({ session }: { session: ModeAndTarget }) {
+function getHeadline(
+    putts: readonly Putt[],
+    session: ActiveSession,
+    units: Units,
+): { quantity: Quantity; caption: string } {
+    if (session.isPaused)
+        return { quantity: { value: t('live.pausedTitle') }, caption: t('live.pausedMessage') };
+
+    const putt = putts.at(-1);
+    if (!putt)
+        return { quantity: { value: t('live.waitingTitle') }, caption: t('live.waitingMessage') };
+    return {
+        quantity: getLeadQuantity(putt, session.mode, units),
+        caption: describeLeadReading(putt, putts.slice(0, -1), session, units),
+    };
+}
+
+export function LatestPuttCard({ session }: { session: ActiveSession }) {
     const putts = useActivePutts();
     const units = useUnits();
     const isSmallScreen = useIsSmallScreen();
     const { mode } = session;
     const putt = putts.at(-1);
+    const headline = getHeadline(putts, session, units);
     const quantities = putt && getPuttQuantities(putt, units);
     const otherReadings = PUTT_READINGS.filter((reading) => reading !== LEAD_READINGS[mode]);
 
@@ -30,22 +50,16 @@ export function LatestPuttCard({ session }: { session: ModeAndTarget }) {
             <Row gap={4}>
                 <Fill>
                     <QuantityText
-                        quantity={
-                            putt
-                                ? getLeadQuantity(putt, mode, units)
-                                : { value: t('live.waitingTitle') }
-                        }
+                        quantity={headline.quantity}
                         variant={isSmallScreen ? 'display' : 'liveValue'}
                         unitVariant={isSmallScreen ? 'section' : 'title'}
                         color="onAccent"
                     />
                     <Text variant="rowTitle" color="onAccent">
-                        {putt
-                            ? describeLeadReading(putt, putts.slice(0, -1), session, units)
-                            : t('live.waitingMessage')}
+                        {headline.caption}
                     </Text>
                 </Fill>
-                <ScoreDisc putts={putts} mode={mode} />
+                {!session.isPaused && <ScoreDisc putts={putts} mode={mode} />}
             </Row>
             <Divider color="accentRaised" />
             <Row gap={6} isWrapping style={styles.readings}>

@@ -2,11 +2,11 @@ import { useStore } from 'zustand';
 
 import { Banner, type BannerProps } from '@/components/feedback/banner';
 import { Toolbar } from '@/components/layout/toolbar';
+import type { SessionMode } from '@/domain';
 import { openPairBall } from '@/helpers/navigation';
 import { useAccount } from '@/hooks/use-account';
 import { useBall } from '@/hooks/use-ball';
 import { t } from '@/locale';
-import type { ActiveSession } from '@/storage/local-records';
 
 import { useStopReason } from '../hooks/use-stop-reason';
 
@@ -14,7 +14,7 @@ const NOTICES = {
     writeFailed: { tone: 'error', icon: 'circleAlert' },
     drillComplete: { tone: 'success', icon: 'circleCheck' },
     puttLimit: { tone: 'success', icon: 'flag' },
-    paused: { tone: 'neutral', icon: 'pause' },
+
     connecting: { tone: 'warning', icon: 'bluetoothSearching' },
     disconnected: {
         tone: 'error',
@@ -24,7 +24,7 @@ const NOTICES = {
     lowBattery: { tone: 'warning', icon: 'batteryLow' },
 } satisfies Record<string, Omit<BannerProps, 'title' | 'message'>>;
 
-function useNoticeNames({ mode, isPaused }: ActiveSession): (keyof typeof NOTICES)[] {
+function useNoticeNames(mode: SessionMode): (keyof typeof NOTICES)[] {
     const hasWriteFailed = useStore(
         useAccount().liveSession.store,
         (state) => state.hasWriteFailed,
@@ -35,13 +35,13 @@ function useNoticeNames({ mode, isPaused }: ActiveSession): (keyof typeof NOTICE
 
     const names: (keyof typeof NOTICES)[] = [];
     if (hasWriteFailed) names.push('writeFailed');
-    if (isPaused) names.push('paused');
+
     if (ballStatus !== 'connected') names.push(ballStatus);
     return names;
 }
 
-export function LiveNotices({ session }: { session: ActiveSession }) {
-    const names = useNoticeNames(session);
+export function LiveNotices({ mode }: { mode: SessionMode }) {
+    const names = useNoticeNames(mode);
     if (names.length === 0) return null;
 
     return (

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { GreenPlot } from '@/components/charts/green-plot';
 import { PageContent } from '@/components/layout/scroll-body';
@@ -17,6 +17,7 @@ import { t } from '@/locale';
 import { ActivePuttSheet } from './active-putt-sheet';
 import { SessionProgress } from './session-progress';
 import { SwipeablePuttRow } from './swipeable-putt-row';
+import { useNextFrameValue } from '../hooks/use-next-frame-value';
 
 /** Height in points of the progress row, the averages row and three putt rows. */
 const RESERVED_HEIGHT = 212;
@@ -60,8 +61,8 @@ function NoPutts() {
 
 export function PuttList({ session }: { session: ModeAndTarget }) {
     const { liveSession, storage } = useAccount();
-    // Deferred, so that the card shows a new putt without waiting for the plot and the list.
-    const putts = useDeferredValue(useActivePutts());
+    // Delayed, so that the card shows a new putt without waiting for the plot and the list.
+    const putts = useNextFrameValue(useActivePutts());
     const units = useUnits();
     const { height, onLayout } = useLayoutSize();
     const [selectedPuttId, setSelectedPuttId] = useState<string | null>(null);
