@@ -18,7 +18,7 @@ const FIRST_BALL = { id: FAKE_BALL_ID, name: 'Ball 4F2A', rssi: -48, batteryPct:
 const SECOND_BALL = { id: 'C4:7F:51:0B:91:C7', name: 'Ball 91C7', rssi: -88, batteryPct: 12 };
 const FIRMWARE = '1.4.2';
 const DEFAULT_READINGS = { speedMs: 1.5, launchDeg: 1.5, spinRpm: 40, startLineDeg: 0 };
-const STROKE_ID_COUNT = 2 ** 16;
+export const STROKE_ID_COUNT = 2 ** 16;
 
 type RadioState = Extract<BluetoothState, 'on' | 'off' | 'unsupported'>;
 type Peripheral = typeof FIRST_BALL & { isInRange: boolean };

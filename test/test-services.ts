@@ -28,6 +28,7 @@ export function createTestServices(fakeApi = new FakeApi()) {
             keepScreenAwake: jest.fn(() => jest.fn()),
         },
         sharing: {
+            deleteSharedFiles: jest.fn(),
             copyText: jest.fn<void, [string]>(),
             shareText: jest.fn<Promise<void>, [string]>().mockResolvedValue(),
             shareCsvFile: jest.fn<Promise<void>, [string, string]>().mockResolvedValue(),

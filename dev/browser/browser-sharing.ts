@@ -14,4 +14,6 @@ export const browserSharing: Sharing = {
         link.click();
         URL.revokeObjectURL(link.href);
     },
+    // A download leaves no copy in the app.
+    deleteSharedFiles: () => undefined,
 };

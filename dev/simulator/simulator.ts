@@ -4,13 +4,12 @@ import type { ApiClient } from '@/api/api-client';
 import { ApiError } from '@/api/api-error';
 import { DEFAULT_STIMP, getDefaultTargetM, type SessionSetup, STROKE_PACKET } from '@/domain';
 import type { DeviceEvents } from '@/services/device-events';
-import { FakeBall } from '@test/fake-ball';
+import { FakeBall, STROKE_ID_COUNT } from '@test/fake-ball';
 
 import { generateStroke } from '../generate-stroke';
 import { interceptApiClient } from '../intercept-api-client';
 import type { SimulatorStorage } from './simulator-storage';
 
-const STROKE_ID_COUNT = 2 ** 16;
 const CHARGED_BATTERY_PCT = 82;
 const DRAINED_BATTERY_PCT = 9;
 

@@ -26,6 +26,8 @@ export interface Sharing {
     copyText(text: string): void;
     shareText(text: string): Promise<void>;
     shareCsvFile(fileName: string, csv: string): Promise<void>;
+    /** A shared file stays in the cache, because the receiving app can read it later. */
+    deleteSharedFiles(): void;
 }
 
 export type HapticKind = 'impact' | 'success' | 'warning';

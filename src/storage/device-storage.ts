@@ -11,6 +11,8 @@ import { StoredValue } from './stored-value';
 export interface DeviceStorage {
     /** The owner of the stored token, as of sign-in. */
     signedInUser: StoredValue<User | null>;
+    /** The e-mail of a user who was signed out by a 401, until the next sign-in. */
+    unauthorizedEmail: StoredValue<string | null>;
     appearance: StoredValue<Appearance>;
 }
 
@@ -20,6 +22,12 @@ export function openDeviceStorage(services: StorageServices): DeviceStorage {
     );
     return {
         signedInUser: new StoredValue(store, 'signedInUser', userSchema.nullable(), null),
+        unauthorizedEmail: new StoredValue(
+            store,
+            'unauthorizedEmail',
+            userSchema.shape.email.nullable(),
+            null,
+        ),
         appearance: new StoredValue(store, 'appearance', appearanceSchema, 'system'),
     };
 }

@@ -14,10 +14,10 @@ export interface AppStores {
 }
 
 export function createAppStores(services: Services): AppStores {
-    const { signedInUser, appearance } = openDeviceStorage(services);
+    const deviceStorage = openDeviceStorage(services);
     return {
-        auth: new Auth(services, signedInUser),
-        appearance,
+        auth: new Auth(services, deviceStorage),
+        appearance: deviceStorage.appearance,
         ballScanner: new BallScanner(services),
     };
 }

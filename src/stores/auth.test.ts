@@ -112,6 +112,19 @@ describe('a 401', () => {
         });
     });
 
+    it('is remembered after a restart', async () => {
+        const { phone } = await setUpPhone({ email: 'alex@example.com' });
+        await phone.revokeToken();
+        await phone.runSync();
+
+        await phone.restartApp();
+
+        expect(phone.auth.store.getState().lastSignOut).toEqual({
+            email: 'alex@example.com',
+            reason: 'unauthorized',
+        });
+    });
+
     it('deletes only the token and the cursor', async () => {
         const { phone, user } = await setUpPhone();
         phone.saveSession();
@@ -163,3 +176,14 @@ describe('deleteAccount', () => {
         expect(phone.listSessionIds()).toEqual([sessionId]);
     });
 });
+
+it.each(['signOut', 'deleteAccount'] as const)(
+    '%s deletes the exported files',
+    async (methodName) => {
+        const { phone } = await setUpPhone();
+
+        await phone.auth[methodName](phone.account);
+
+        expect(phone.device.services.sharing.deleteSharedFiles).toHaveBeenCalledTimes(1);
+    },
+);

@@ -1,10 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { AuthResponse, LoginRequest, SignUpRequest } from '@/api/api-client';
-import type { User } from '@/domain';
 import { reportFailure } from '@/services/crash-reporter';
 import type { Services } from '@/services/services';
-import type { StoredValue } from '@/storage/stored-value';
+import type { DeviceStorage } from '@/storage/device-storage';
 import { removeServerCopies } from '@/storage/user-storage';
 
 import { type Account, openAccount } from './account';
@@ -13,7 +12,7 @@ interface AuthState {
     /** True until the stored sign-in has been read at launch. */
     isRestoring: boolean;
     account: Account | null;
-    /** How the previous sign-in of this launch ended. */
+    /** How the previous sign-in ended. Only a 401 is remembered across a restart. */
     lastSignOut: { email: string; reason: 'requested' | 'unauthorized' } | null;
 }
 
@@ -27,12 +26,12 @@ export class Auth {
 
     constructor(
         private readonly services: Services,
-        private readonly signedInUser: StoredValue<User | null>,
+        private readonly deviceStorage: DeviceStorage,
     ) {}
 
     /** Reads local storage only, so it works offline. */
     async restoreSignIn(): Promise<void> {
-        const user = this.signedInUser.getValue();
+        const user = this.deviceStorage.signedInUser.getValue();
         if (user) {
             const token = await this.services.tokenStore.readToken().catch(this.reportTokenFailure);
             if (token) this.activateAccount({ token, user });
@@ -40,7 +39,11 @@ export class Auth {
             // iOS keeps the token after an uninstall.
             await this.deleteToken();
         }
-        this.store.setState({ isRestoring: false });
+        const email = this.deviceStorage.unauthorizedEmail.getValue();
+        this.store.setState({
+            isRestoring: false,
+            lastSignOut: email ? { email, reason: 'unauthorized' } : null,
+        });
     }
 
     async signUp(request: Omit<SignUpRequest, 'units'>): Promise<void> {
@@ -62,6 +65,7 @@ export class Auth {
         this.closeAccount(account, { email, reason: 'requested' });
         removeServerCopies(account.storage);
         await this.deleteToken();
+        this.services.sharing.deleteSharedFiles();
     }
 
     async deleteAccount(account: Account): Promise<void> {
@@ -74,6 +78,7 @@ export class Auth {
 
         this.closeAccount(account, null);
         await this.deleteToken();
+        this.services.sharing.deleteSharedFiles();
     }
 
     dispose(): void {
@@ -82,9 +87,10 @@ export class Auth {
 
     /** The user is stored after the token, so that a stored user never has another's token. */
     private async storeSignIn(response: AuthResponse): Promise<Account> {
-        this.signedInUser.resetValue();
+        this.deviceStorage.signedInUser.resetValue();
         await this.services.tokenStore.writeToken(response.token);
-        this.signedInUser.setValue(response.user);
+        this.deviceStorage.unauthorizedEmail.resetValue();
+        this.deviceStorage.signedInUser.setValue(response.user);
         return this.activateAccount(response);
     }
 
@@ -95,6 +101,7 @@ export class Auth {
             account.storage.downloadState.resetValue();
             this.closeAccount(account, { email: response.user.email, reason: 'unauthorized' });
             void this.deleteToken();
+            this.deviceStorage.unauthorizedEmail.setValue(response.user.email);
         });
         this.store.setState({ account, lastSignOut: null });
         return account;
@@ -102,7 +109,7 @@ export class Auth {
 
     private closeAccount(account: Account, lastSignOut: AuthState['lastSignOut']): void {
         account.dispose();
-        this.signedInUser.resetValue();
+        this.deviceStorage.signedInUser.resetValue();
         this.services.crashReporter.setUserId(null);
         this.store.setState({ account: null, lastSignOut });
     }
