@@ -28,7 +28,7 @@ describe('speed advice', () => {
         const session = createSession({ mode: 'consistency', avgSpeed: 1.83, speedSdPct: 6 });
 
         expect(explainAdvice('speedControl', session, 'metric')).toBe(
-            'Speed varies by 6.0% from putt to putt. That is about 37 cm long or short from 3 m.',
+            'Speed varies by 6.0% from putt to putt. That is about 37 cm long or short on a 3 m putt.',
         );
     });
 
@@ -49,7 +49,7 @@ it('converts the distance error into a length', () => {
     });
 
     expect(explainAdvice('distanceControl', session, 'metric')).toBe(
-        'Putts stop 15.0% from the target on average. That leaves 45 cm from 3 m.',
+        'Putts stop 15.0% from the target on average. That is 45 cm on a 3 m putt.',
     );
 });
 

@@ -4,6 +4,7 @@ const commonColors = {
     accentRaised: '#55cc6e',
     danger: '#dc2626',
     white: '#ffffff',
+    ballRing: '#2f7d43',
     ballDimple: '#e2e4e2',
     plotBackground: '#0f3d21',
     plotLabel: '#c6ebd0',

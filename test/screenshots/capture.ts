@@ -8,7 +8,7 @@ import { listLayoutProblems } from './layout-checks';
 import type { AppPage } from '../browser/app-page';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const LAYOUT_DELAY_MS = 350;
+const LAYOUT_DELAY_MS = 500;
 
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 const LARGE_PHONE = { width: 430, height: 932, insets: { top: 59, bottom: 34 } };
@@ -36,8 +36,10 @@ async function saveScreenshot(
  * Saves the current state at each phone size in both themes, and once with large text, with
  * `subject` scrolled into view. It fails the test on low contrast, a missing label or a small target.
  */
-async function captureVariants(page: Page, stateName: string, subject?: Locator) {
+export async function captureVariants(page: Page, stateName: string, subject?: Locator) {
     const cdpSession = await page.context().newCDPSession(page);
+    // A component that is still mounting would miss the change of theme.
+    await sleep(LAYOUT_DELAY_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme });
         for (const phone of [SMALL_PHONE, LARGE_PHONE, STANDARD_PHONE]) {

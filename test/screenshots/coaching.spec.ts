@@ -21,13 +21,14 @@ test.describe('with students', () => {
 
     test('Coach tab', async ({ app }) => {
         await captureState(app, 'coach', 'Plan overdue');
+        await app.fillField('Search', 'nobody');
+        await captureState(app, 'coach-no-match', 'No student by that name');
+        await app.fillField('Search', '');
         await app.pressButton('Create invite code');
         await captureState(app, 'coach-invite-code', 'Works once');
         await app.setOffline(true);
         await app.closeSheet();
         await captureState(app, 'coach-offline', 'may be out of date');
-        await app.fillField('Search', 'nobody');
-        await captureState(app, 'coach-no-match', 'No student by that name');
     });
 
     test('Student', async ({ app }) => {

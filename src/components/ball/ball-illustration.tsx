@@ -12,14 +12,14 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 const VIEW_BOX = '-100 -100 200 200';
 const BALL_RADIUS = 41;
+const INNER_RING_RADIUS = 58;
 const DIMPLE_SPACING = 10.5;
 const PULSE_SCALE = 0.86;
 const PULSE_DURATION_MS = 900;
 
 const RINGS = [
-    { radius: 100, opacity: 0.08 },
-    { radius: 78, opacity: 0.14 },
-    { radius: 58, opacity: 0.3 },
+    { radius: 100, opacity: 0.1 },
+    { radius: 78, opacity: 0.18 },
 ];
 
 /** A hexagonal grid whose dimples shrink toward the edge, which makes the disc look round. */
@@ -60,6 +60,7 @@ export function BallIllustration({
                     {RINGS.map(({ radius, opacity }) => (
                         <Circle key={radius} r={radius} fill={colors.accent} opacity={opacity} />
                     ))}
+                    <Circle r={INNER_RING_RADIUS} fill={colors.ballRing} />
                 </Svg>
             </Animated.View>
             <View style={styles.ball}>

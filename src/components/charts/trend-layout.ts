@@ -4,6 +4,8 @@ import { area, line } from 'd3-shape';
 
 import type { TrendPoint } from '@/domain';
 
+import type { Point } from './dots-path';
+
 export const TREND_CHART_HEIGHT = 120;
 
 const MARGIN = { top: 12, right: 42, bottom: 24, left: 6 };
@@ -16,6 +18,9 @@ export interface TrendLayout {
     /** Both paths break at a week without data. */
     linePath: string;
     areaPath: string;
+    /** Joins the weeks with data across the gaps. */
+    bridgePath: string;
+    dots: Point[];
     valueTicks: number[];
     getX(weekIndex: number): number;
     getY(value: number): number;
@@ -33,12 +38,21 @@ export function createTrendLayout(points: TrendPoint[], width: number): TrendLay
     const hasValue = (point: TrendPoint) => point.value !== null;
     const getPointX = (_point: TrendPoint, weekIndex: number) => xScale(weekIndex);
     const getPointY = (point: TrendPoint) => yScale(point.value ?? 0);
+    const dots = points.flatMap(({ value }, weekIndex) =>
+        value === null ? [] : { x: xScale(weekIndex), y: yScale(value) },
+    );
     return {
         top: MARGIN.top,
         bottom,
         right,
         linePath: line(getPointX, getPointY).defined(hasValue)(points) ?? '',
         areaPath: area(getPointX, bottom, getPointY).defined(hasValue)(points) ?? '',
+        bridgePath:
+            line(
+                ({ x }: Point) => x,
+                ({ y }) => y,
+            )(dots) ?? '',
+        dots,
         valueTicks: yScale.ticks(VALUE_TICK_COUNT),
         getX: xScale,
         getY: yScale,

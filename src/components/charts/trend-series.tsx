@@ -16,11 +16,9 @@ interface TrendSeriesProps {
 
 export function TrendSeries({ points, highlightedIndex, layout }: TrendSeriesProps) {
     const color = useUnistyles().theme.colors.accentText;
-    const { getX, getY, top, bottom, areaPath, linePath } = layout;
+    const { getX, top, bottom, areaPath, bridgePath, linePath, dots } = layout;
     const highlightX = getX(highlightedIndex);
-    const dots = points.flatMap(({ value }, weekIndex) =>
-        value === null ? [] : { x: getX(weekIndex), y: getY(value) },
-    );
+
     const highlightedDots = dots.filter((dot) => dot.x === highlightX);
     const dotRadius = points.length > DENSE_WEEK_COUNT ? 1.75 : 2.5;
     return (
@@ -33,6 +31,13 @@ export function TrendSeries({ points, highlightedIndex, layout }: TrendSeriesPro
                 y2={bottom}
                 stroke={color}
                 strokeOpacity={0.3}
+            />
+            <Path
+                d={bridgePath}
+                fill="none"
+                stroke={color}
+                strokeOpacity={0.6}
+                strokeDasharray="2 3"
             />
             <Path
                 d={linePath}

@@ -30,7 +30,7 @@ export function PlanItemRow({
     const today = useToday();
     const units = useUnits();
     const details = joinDetails(
-        formatRounds(item),
+        item.done && item.completedRoundCount === 0 ? t('plans.markedDone') : formatRounds(item),
         item.bestScore !== null && t('plans.best', { score: item.bestScore }),
     );
     return (

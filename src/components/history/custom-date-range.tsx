@@ -4,6 +4,7 @@ import type { DateRange } from '@/domain';
 import { formatFullDate } from '@/helpers/format-dates';
 import { joinPhrases } from '@/helpers/format-text';
 import { useServices } from '@/hooks/use-services';
+import { useToday } from '@/hooks/use-today';
 import { t } from '@/locale';
 
 import { Button } from '../buttons/button';
@@ -20,6 +21,7 @@ interface CustomDateRangeProps {
 
 export function CustomDateRange({ initialRange, onApply }: CustomDateRangeProps) {
     const { DatePicker } = useServices();
+    const today = useToday();
     const [range, setRange] = useState(initialRange);
     const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
 
@@ -49,6 +51,7 @@ export function CustomDateRange({ initialRange, onApply }: CustomDateRangeProps)
                 <DatePicker
                     key={editedBound}
                     date={range[editedBound]}
+                    maxDate={today}
                     onSelect={(date) => setRange({ ...range, [editedBound]: date })}
                     onClose={() => setEditedBound(null)}
                 />

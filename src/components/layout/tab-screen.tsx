@@ -36,7 +36,8 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: theme.colors.background,
     }),
     header: {
-        minHeight: 48,
+        minHeight: 52,
+        paddingBottom: 4,
         justifyContent: 'space-between',
         paddingHorizontal: theme.spacing.page,
     },

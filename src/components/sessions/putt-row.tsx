@@ -148,7 +148,7 @@ const styles = StyleSheet.create((theme) => ({
         borderColor: theme.colors.surface,
         backgroundColor: theme.colors.background,
     },
-    number: { width: 32 },
+    number: { width: 38 },
     cell: (columnIndex: number) => ({ flex: COLUMN_WEIGHTS[columnIndex] }),
     excluded: { textDecorationLine: 'line-through' },
     outcome: { width: OUTCOME_WIDTH, textAlign: 'right' },

@@ -6,7 +6,7 @@ import { t } from '@/locale';
 import { AdviceCards } from './advice-cards';
 import type { DrillAction } from './drill-button';
 import { type ReportedSession, SessionHeadline } from './session-headline';
-import { AveragesCard, DispersionCard } from './statistics-cards';
+import { AveragesCard, DispersionCard, KeyFigures } from './statistics-cards';
 import { GreenPlot } from '../charts/green-plot';
 import { Card } from '../primitives/card';
 import { Text } from '../primitives/text';
@@ -30,6 +30,7 @@ export function SessionReport({
     return (
         <>
             <SessionHeadline session={session} golferSessions={golferSessions} />
+            <KeyFigures session={session} puttStatistics={puttStatistics} />
             <GreenPlot
                 putts={putts}
                 targetDistanceM={session.targetDistanceM}

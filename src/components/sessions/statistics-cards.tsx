@@ -1,4 +1,6 @@
-import type { PuttStatistics } from '@/domain';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { PuttStatistics, Units } from '@/domain';
 import type { AdvisedSession } from '@/helpers/explain-advice';
 import {
     formatAngle,
@@ -16,7 +18,7 @@ import { t } from '@/locale';
 
 import { listTrendFigures } from './trend-figures';
 import { Card } from '../primitives/card';
-import { FigureGrid } from '../primitives/figure';
+import { FigureGrid, type LabelledQuantity } from '../primitives/figure';
 import { Text } from '../primitives/text';
 
 interface StatisticsCardProps {
@@ -24,18 +26,36 @@ interface StatisticsCardProps {
     puttStatistics: PuttStatistics;
 }
 
-export function AveragesCard({ session, puttStatistics }: StatisticsCardProps) {
-    const units = useUnits();
+/** The first figures stand above the plot, so that they show without scrolling. */
+const KEY_FIGURE_COUNT = 3;
+
+function listFigures(
+    { session, puttStatistics }: StatisticsCardProps,
+    units: Units,
+): LabelledQuantity[] {
     const { avgDistanceM, avgLaunchDeg, avgSpinRpm, mishitCount } = puttStatistics;
-    const figures = [
+    return [
+        ...listTrendFigures(session),
         { label: t('statistics.avgSpeed'), ...getSpeedQuantity(session.avgSpeed, units) },
         { label: t('statistics.avgDistance'), ...getDistanceQuantity(avgDistanceM, units) },
         { label: t('putt.startLine'), ...getStartLineQuantity(session.avgStartLineDeg) },
-        ...listTrendFigures(session),
         { label: t('putt.launch'), value: formatAngle(avgLaunchDeg) },
         { label: t('putt.spin'), ...getSpinQuantity(avgSpinRpm) },
         { label: t('statistics.mishitCount'), value: String(mishitCount) },
     ];
+}
+
+export function KeyFigures(props: StatisticsCardProps) {
+    const figures = listFigures(props, useUnits()).slice(0, KEY_FIGURE_COUNT);
+    return (
+        <Card style={styles.keyFigures}>
+            <FigureGrid figures={figures} />
+        </Card>
+    );
+}
+
+export function AveragesCard(props: StatisticsCardProps) {
+    const figures = listFigures(props, useUnits()).slice(KEY_FIGURE_COUNT);
     return (
         <Card>
             <FigureGrid figures={figures} />
@@ -74,3 +94,7 @@ export function DispersionCard({ session, puttStatistics }: StatisticsCardProps)
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    keyFigures: { paddingVertical: 14 },
+});

@@ -13,9 +13,9 @@ export const adviceStrings = {
         startLineBothSides: 'Putts start {{angle}} off line on average, on both sides.',
         startLineCost: 'That misses the hole from {{distance}}.',
         speedEvidence: 'Speed varies by {{spread}} from putt to putt.',
-        speedCost: 'That is about {{error}} long or short from {{distance}}.',
+        speedCost: 'That is about {{error}} long or short on a {{distance}} putt.',
         distanceEvidence: 'Putts stop {{error}} from the target on average.',
-        distanceCost: 'That leaves {{error}} from {{distance}}.',
+        distanceCost: 'That is {{error}} on a {{distance}} putt.',
         withinThresholdsEvidence:
             'Putts start {{angle}} off line on average, and speed varies by {{spread}}.',
         singlePuttEvidence: 'The putt started {{angle}} off line.',
@@ -23,8 +23,7 @@ export const adviceStrings = {
         smallSample_one: 'With {{count}} putt, this is a small sample.',
         smallSample_other: 'With {{count}} putts, this is a small sample.',
         tips: {
-            startLine:
-                'Set two tees just wider than the ball, a putter length ahead, and roll through the gate.',
+            startLine: 'Roll the ball through a gate of two tees, a putter length ahead of you.',
             speedControl: 'Count "one, two" on every stroke, and let the backswing set the length.',
             distanceControl: 'Rehearse while looking at the target, then repeat that stroke.',
             withinThresholds: 'Step back to a longer putt and keep the same routine.',

@@ -21,7 +21,7 @@ import { TargetHole } from './target-hole';
 interface GreenPlotProps {
     putts: readonly Putt[];
     targetDistanceM: number | null;
-    /** Draws the line of the latest included putt, or the spread ellipse of them all. */
+    /** Draws the line of the latest putt, or the spread ellipse of them all. */
     emphasis: 'latestPutt' | 'spread';
     height: number;
 }
@@ -44,7 +44,7 @@ export function GreenPlot({ putts, targetDistanceM, emphasis, height }: GreenPlo
     const units = useUnits();
     const { width, onLayout } = useLayoutSize();
     const includedPutts = selectIncludedPutts(putts);
-    const latestPutt = emphasis === 'latestPutt' ? includedPutts.at(-1) : undefined;
+    const latestPutt = emphasis === 'latestPutt' ? putts.at(-1) : undefined;
     const geometry = createPlotGeometry({ width, height }, includedPutts, targetDistanceM);
     const isBiasedLeft = calculateMean(includedPutts.map((putt) => putt.startLineDeg)) < 0;
     const { origin } = geometry;
@@ -74,7 +74,7 @@ export function GreenPlot({ putts, targetDistanceM, emphasis, height }: GreenPlo
                         putts={includedPutts}
                         showsSpread={emphasis === 'spread'}
                     />
-                    {latestPutt && (
+                    {latestPutt && !latestPutt.excluded && (
                         <PuttLine
                             key={latestPutt.id}
                             start={origin}

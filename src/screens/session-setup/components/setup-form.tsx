@@ -8,6 +8,7 @@ import { TextField } from '@/components/forms/text-field';
 import { FormBody } from '@/components/layout/scroll-body';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { UnsavedChangesGuard } from '@/components/overlays/unsaved-changes-guard';
+import { Text } from '@/components/primitives/text';
 import { SURFACE_OPTIONS } from '@/components/sessions/session-options';
 import { formatRounds } from '@/helpers/format-plans';
 import { joinDetails } from '@/helpers/format-text';
@@ -25,7 +26,7 @@ export function SetupForm() {
     const { isConnected } = useBall();
     const { control, planItem, submitForm } = useSetupForm();
     const surfaceField = useController({ control, name: 'surface' }).field;
-    const note = useWatch({ control, name: 'note' });
+    const [mode, note] = useWatch({ control, name: ['mode', 'note'] });
 
     const footer = (
         <BallFooter needsPairing={!isConnected}>
@@ -59,6 +60,9 @@ export function SetupForm() {
                     placeholder={t('setup.notePlaceholder')}
                     multiline
                 />
+                <Text variant="caption" color="textSecondary" isCentered>
+                    {t(`drills.rules.${mode}`)}
+                </Text>
             </FormBody>
             <UnsavedChangesGuard hasChanges={note.trim() !== ''} />
         </StackScreen>
