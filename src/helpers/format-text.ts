@@ -19,3 +19,8 @@ export function joinSentences(...sentences: OptionalText[]): string {
 export function capitalizeText(text: string): string {
     return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Replaces the space after a number with U+00A0, so that a line never starts with its unit. */
+export function preventUnitWrap(text: string): string {
+    return text.replace(/(\d) /g, '$1\u00a0');
+}

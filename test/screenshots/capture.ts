@@ -8,7 +8,8 @@ import { listLayoutProblems } from './layout-checks';
 import type { AppPage } from '../browser/app-page';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const LAYOUT_DELAY_MS = 500;
+const LAYOUT_DELAY_MS = 400;
+const INSET_DELAY_MS = 250;
 
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 const LARGE_PHONE = { width: 430, height: 932, insets: { top: 59, bottom: 34 } };
@@ -18,6 +19,8 @@ type Phone = typeof STANDARD_PHONE;
 
 async function emulatePhone(page: Page, cdpSession: CDPSession, { insets, ...size }: Phone) {
     await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // An open sheet measures its container on a resize only, so the insets must apply first.
+    await sleep(INSET_DELAY_MS);
     await page.setViewportSize(size);
 }
 

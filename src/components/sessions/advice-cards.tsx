@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { ADVICE_DRILL_MODES } from '@/domain';
 import { type AdvisedSession, explainAdvice } from '@/helpers/explain-advice';
+import { preventUnitWrap } from '@/helpers/format-text';
 import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
@@ -44,7 +45,7 @@ function AdviceCard({ code, session, ...drillAction }: AdviceLineProps & DrillAc
                 </Text>
             </Row>
             <Text variant="bodyMedium" color={colors.text}>
-                {explanation}
+                {preventUnitWrap(explanation)}
             </Text>
             <Row gap={8} style={styles.tip}>
                 <Icon name="lightbulb" color={colors.text} size={18} />

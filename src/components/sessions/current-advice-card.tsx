@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { Session } from '@/domain';
 import { explainAdvice } from '@/helpers/explain-advice';
-import { joinDetails } from '@/helpers/format-text';
+import { joinDetails, preventUnitWrap } from '@/helpers/format-text';
 import { useUnits } from '@/hooks/use-signed-in-user';
 import { t } from '@/locale';
 
@@ -33,7 +33,7 @@ export function CurrentAdviceCard({ caption, latestSession, onOpenDrill }: Curre
                     {t(`advice.titles.${code}`)}
                 </Text>
                 <Text variant="bodyMedium" color="onAccent">
-                    {explainAdvice(code, latestSession, units)}
+                    {preventUnitWrap(explainAdvice(code, latestSession, units))}
                 </Text>
                 {otherCodes.length > 0 && (
                     <Text variant="captionStrong" color="onAccent">
