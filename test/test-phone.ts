@@ -1,9 +1,9 @@
 import type { SignUpRequest } from '@/api/api-client';
-import { readSessionPutts, saveActiveSession } from '@/crud/sessions';
+import { listSessions, readSessionPutts, saveActiveSession } from '@/crud/sessions';
 import { createAppStores } from '@/stores/app-stores';
 import type { Auth } from '@/stores/auth';
 import type { SessionOptions } from '@/stores/live-session';
-import { applyPlanChanges, applySessionChanges } from '@/sync/apply-changes';
+import { applyPlanChanges } from '@/sync/apply-changes';
 import { FakeApi } from '@dev/fake-api';
 
 import { createSessionOptions, createStroke } from './factories';
@@ -91,9 +91,7 @@ export class TestPhone {
 
     /** Returns the ids in History, sorted for comparison. */
     listSessionIds() {
-        const { syncedSessions, userId } = this.account.storage;
-        const summaries = syncedSessions.summaries.getItems();
-        return applySessionChanges(summaries, this.listQueueEntries(), userId)
+        return listSessions(this.account)
             .map((session) => session.id)
             .sort();
     }

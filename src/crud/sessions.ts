@@ -1,5 +1,6 @@
-import { type Putt, summarizeSession } from '@/domain';
+import { type Putt, type Session, summarizeSession } from '@/domain';
 import { getSessionRecordKey } from '@/storage/queue-entry';
+import { applySessionChanges } from '@/sync/apply-changes';
 
 import type { LocalData } from './local-data';
 
@@ -42,6 +43,16 @@ export function finishInterruptedSave(localData: LocalData): void {
 
 export function deleteSession({ syncQueue }: LocalData, sessionId: string): void {
     syncQueue.enqueueChange({ entity: 'sessionDeletion', payload: { id: sessionId } });
+}
+
+/** Returns the saved sessions, newest first. */
+export function listSessions({ storage }: LocalData): Session[] {
+    const { syncedSessions, queueEntries, userId } = storage;
+    return applySessionChanges(
+        syncedSessions.summaries.getItems(),
+        queueEntries.getItems(),
+        userId,
+    );
 }
 
 export function readSessionPutts({ storage, syncQueue }: LocalData, sessionId: string): Putt[] {

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { StatusPanel } from '@/components/feedback/status-panel';
 import { PersonTag } from '@/components/sessions/person-tag';
 import { SessionReport } from '@/components/sessions/session-report';
+import { listSessions } from '@/crud/sessions';
 import { type ModeAndTarget, type Putt, type Session, summarizeSession } from '@/domain';
+import { useAccount } from '@/hooks/use-account';
 import { useStudentSessionsQuery } from '@/hooks/use-coaching';
-import { useSessions } from '@/hooks/use-sessions';
 import { t } from '@/locale';
 import type { ActiveSession } from '@/storage/local-records';
 
@@ -29,7 +30,8 @@ function UnsavedReport({
 }
 
 function OwnReport(props: SummaryBodyProps) {
-    const [sessionsAtOpen] = useState(useSessions());
+    const account = useAccount();
+    const [sessionsAtOpen] = useState(() => listSessions(account));
     return <UnsavedReport {...props} golferSessions={sessionsAtOpen} />;
 }
 
