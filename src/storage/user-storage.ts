@@ -47,6 +47,8 @@ export interface UserStorage {
     ball: StoredValue<Ball | null>;
     lastGreen: StoredValue<Green>;
     isVoiceEnabled: StoredValue<boolean>;
+    /** True from a request to delete the account until the next complete sync or new session. */
+    isDeletionRequested: StoredValue<boolean>;
 
     // Copies of the server's records; null until first fetched.
     downloadState: StoredValue<DownloadState>;
@@ -88,6 +90,7 @@ export function openUserStorage(services: StorageServices, user: User): UserStor
         ball: new StoredValue(store, 'ball', ballSchema.nullable(), null),
         lastGreen: new StoredValue(store, 'lastGreen', greenSchema, DEFAULT_GREEN),
         isVoiceEnabled: new StoredValue(store, 'isVoiceEnabled', z.boolean(), false),
+        isDeletionRequested: new StoredValue(store, 'isDeletionRequested', z.boolean(), false),
         user: new StoredValue(store, 'user', userSchema, user),
         syncedSessions: new SyncedSessions(store),
         plans: new StoredValue(store, 'plans', planSchema.array(), []),

@@ -59,7 +59,10 @@ export function openAccount(
     const syncWorker = new SyncWorker(
         { ...localData, api, crashReporter, signal },
         {
-            onSynced: () => void queryClient.invalidateQueries(),
+            onSynced() {
+                storage.isDeletionRequested.resetValue();
+                void queryClient.invalidateQueries();
+            },
             onUnauthorized: handleUnauthorized,
         },
     );

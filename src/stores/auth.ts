@@ -69,7 +69,16 @@ export class Auth {
     }
 
     async deleteAccount(account: Account): Promise<void> {
+        account.storage.isDeletionRequested.setValue(true);
         await account.api.deleteUser();
+        await this.removeDeletedAccount(account);
+    }
+
+    dispose(): void {
+        this.store.getState().account?.dispose();
+    }
+
+    private async removeDeletedAccount(account: Account): Promise<void> {
         account.storage.removeAllData();
 
         // Another user can have signed in while the request was in flight.
@@ -79,10 +88,6 @@ export class Auth {
         this.closeAccount(account, null);
         await this.deleteToken();
         this.services.sharing.deleteSharedFiles();
-    }
-
-    dispose(): void {
-        this.store.getState().account?.dispose();
     }
 
     /** The user is stored after the token, so that a stored user never has another's token. */
@@ -97,14 +102,25 @@ export class Auth {
     private activateAccount(response: AuthResponse): Account {
         this.dispose();
         this.services.crashReporter.setUserId(response.user.id);
-        const account = openAccount(this.services, response, () => {
-            account.storage.downloadState.resetValue();
-            this.closeAccount(account, { email: response.user.email, reason: 'unauthorized' });
-            void this.deleteToken();
-            this.deviceStorage.unauthorizedEmail.setValue(response.user.email);
-        });
+        const account = openAccount(this.services, response, () =>
+            this.handleUnauthorized(account),
+        );
         this.store.setState({ account, lastSignOut: null });
         return account;
+    }
+
+    private handleUnauthorized(account: Account): void {
+        // If the response to a deletion is lost, this 401 is its only confirmation.
+        if (account.storage.isDeletionRequested.getValue()) {
+            void this.removeDeletedAccount(account);
+            return;
+        }
+
+        const { email } = account.storage.user.getValue();
+        account.storage.downloadState.resetValue();
+        this.closeAccount(account, { email, reason: 'unauthorized' });
+        void this.deleteToken();
+        this.deviceStorage.unauthorizedEmail.setValue(email);
     }
 
     private closeAccount(account: Account, lastSignOut: AuthState['lastSignOut']): void {

@@ -41,6 +41,7 @@ export class LiveSession {
 
         this.ignoredStrokeIds.clear();
         this.store.setState({ hasWriteFailed: false });
+        this.storage.isDeletionRequested.resetValue();
         this.storage.activePutts.removeAllItems();
         this.storage.lastGreen.setValue({ stimp: options.stimp, surface: options.surface });
         this.storage.activeSession.setValue({
