@@ -22,15 +22,19 @@ function openFixture() {
     };
 }
 
-it.each(['signedInUser', 'appearance'] as const)('opens the device value %s', (key) => {
-    expect(openFixture().deviceStorage[key].getValue()).toEqual(deviceValues[key]);
-});
+it.each(['signedInUser', 'unauthorizedEmail', 'appearance'] as const)(
+    'opens the device value %s',
+    (key) => {
+        expect(openFixture().deviceStorage[key].getValue()).toEqual(deviceValues[key]);
+    },
+);
 
 it.each([
     'activeSession',
     'ball',
     'lastGreen',
     'isVoiceEnabled',
+    'isDeletionRequested',
     'downloadState',
     'user',
     'plans',
