@@ -83,6 +83,20 @@ test('200 putts', async ({ app }) => {
     await captureState(app, 'dispersion-200-putts', 'Summary');
 });
 
+test('a save on a full phone', async ({ app, consoleProblems }) => {
+    await app.startSession();
+    await app.rollPutts([{}]);
+    await app.page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+            throw new Error('simulated full storage');
+        };
+    });
+    await app.saveSession();
+    await captureState(app, 'summary-save-failed', 'Could not save');
+    // The development crash reporter logs the failed write.
+    consoleProblems.length = 0;
+});
+
 const DISPERSION_CASES = {
     'dispersion-1-putt': [{ startLineDeg: 0.8 }],
     'dispersion-10-identical': repeatValue(10, { startLineDeg: -0.7 }),
